@@ -1,0 +1,7 @@
+export * from './age';
+export * from './archetype';
+export * from './athleteHistory';
+export * from './labels';
+export * from './schema';
+export * from './units';
+export * from './update';

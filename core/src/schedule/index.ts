@@ -1,0 +1,4 @@
+export * from './dayContext';
+export * from './dayTargets';
+export * from './mealContext';
+export * from './schema';
