@@ -1,1 +1,5 @@
-export {};
+export * from './amounts';
+export * from './labels';
+export * from './schema';
+export * from './setup';
+export * from './shopping';
