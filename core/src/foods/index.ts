@@ -1,2 +1,4 @@
 export * from './diet';
+export * from './portions';
 export * from './schema';
+export * from './search';
