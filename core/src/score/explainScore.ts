@@ -1,0 +1,113 @@
+import { compact } from 'es-toolkit';
+
+import { MEAL_SLOT_LABELS, type MealSlot } from '../meals';
+import { DAY_LOAD_LABELS, type MealContext } from '../schedule';
+import { getMealIntake, type MealIntake } from './mealIntake';
+import { getMealTargets } from './mealTargets';
+import { getPrimaryPhase } from './mealTiming';
+import type { ScoredFood, ScoreInput } from './scoreInput';
+
+export interface ScoreRow {
+  label: string;
+  /** The whole grams that counted toward the score. */
+  grams: number;
+  /** A `target` is met at or above `referenceGrams`, a `ceiling` at or below it. */
+  kind: 'target' | 'ceiling';
+  referenceGrams: number;
+  isMet: boolean;
+  sentence: string;
+}
+
+export interface ScoreExplanation {
+  situation: string;
+  rows: ScoreRow[];
+  /** Explains any difference between the rows' grams and the meal's macros. */
+  notes: string[];
+}
+
+const TARGET_TEXTS = {
+  carbs: { label: 'Carbs', benefit: 'keep your legs fresh late in games' },
+  protein: { label: 'Protein', benefit: 'repair and build muscle' },
+  produce: { label: 'Fruit and veggies', benefit: 'help you stay healthy all season' },
+};
+const MINUTES_PER_HOUR = 60;
+const QUICK_CARBS_HOURS = 1.5;
+const HALF_HOUR_PRECISION_LIMIT_HOURS = 5;
+
+function formatDuration(hours: number | null): string {
+  const exactHours = hours ?? 0;
+  const minutes = Math.max(1, Math.round(exactHours * MINUTES_PER_HOUR));
+  if (minutes < MINUTES_PER_HOUR) return minutes === 1 ? '1 minute' : `${minutes} minutes`;
+  const roundedHours =
+    exactHours < HALF_HOUR_PRECISION_LIMIT_HOURS ? Math.round(exactHours * 2) / 2 : Math.round(exactHours);
+  return roundedHours === 1 ? '1 hour' : `${roundedHours} hours`;
+}
+
+function describeSituation(slot: MealSlot, context: MealContext): string {
+  const mealLabel = MEAL_SLOT_LABELS[slot];
+  const timeUntilGame = formatDuration(context.hoursUntilGame);
+  switch (getPrimaryPhase(context)) {
+    case 'preGame':
+      if (!context.hoursUntilGame) return `${mealLabel} during the game, when only quick carbs help.`;
+      return context.hoursUntilGame <= QUICK_CARBS_HOURS
+        ? `${mealLabel} ${timeUntilGame} before tip-off, when quick carbs are all you need.`
+        : `${mealLabel} ${timeUntilGame} before tip-off, when carbs that digest easily count most.`;
+    case 'prePractice':
+      return context.hoursUntilPractice === 0
+        ? `${mealLabel} during practice, when only quick carbs help.`
+        : `${mealLabel} ${formatDuration(context.hoursUntilPractice)} before practice, when carbs count most.`;
+    case 'betweenGames':
+      return `Recovery between games: the next tip-off is in ${timeUntilGame}, so protein and extra carbs both count.`;
+    case 'postGame':
+      return `Recovery ${formatDuration(context.hoursSinceGame)} after the game, when protein repairs and carbs refill.`;
+    case 'postPractice':
+      return `Recovery ${formatDuration(context.hoursSincePractice)} after practice, when protein repairs and carbs refill.`;
+    case 'upcomingGame':
+      return `${mealLabel} ${timeUntilGame} before tip-off, when the carbs you eat get stored for the game.`;
+    case null:
+      return `${mealLabel} on a ${DAY_LOAD_LABELS[context.load].toLowerCase()}, with targets set for your size and the day’s work.`;
+  }
+}
+
+function buildTargetRow(nutrient: keyof typeof TARGET_TEXTS, intakeG: number, targetG: number): ScoreRow {
+  const { label, benefit } = TARGET_TEXTS[nutrient];
+  const grams = Math.round(intakeG);
+  const referenceGrams = Math.round(targetG);
+  const isMet = grams >= referenceGrams;
+  const sentence = isMet ? `Enough to ${benefit}.` : `Adding ${referenceGrams - grams} g would ${benefit}.`;
+  return { label, grams, kind: 'target', referenceGrams, isMet, sentence };
+}
+
+function buildCeilingRow(label: string, intakeG: number, ceilingG: number): ScoreRow {
+  const grams = Math.round(intakeG);
+  const referenceGrams = Math.round(ceilingG);
+  const isMet = grams <= referenceGrams;
+  const sentence = isMet
+    ? 'Easy on your stomach for the game.'
+    : `${label} digests slowly, so this much sits better after the game.`;
+  return { label, grams, kind: 'ceiling', referenceGrams, isMet, sentence };
+}
+
+function listNotes(items: readonly ScoredFood[], intake: MealIntake): string[] {
+  const sugarGrams = Math.round(intake.discountedSugarG);
+  return compact([
+    sugarGrams > 0 && `Sweets and sweet drinks count in part, so ${sugarGrams} g of sugar isn’t in the carbs above.`,
+    items.some((item) => item.category === 'alcohol') && 'Alcohol slows recovery, so it adds nothing to the score.',
+  ]);
+}
+
+export function explainScore({ items, slot, context }: ScoreInput): ScoreExplanation {
+  const intake = getMealIntake(items, context);
+  const { relevance, ...targets } = getMealTargets(slot, context);
+  return {
+    situation: describeSituation(slot, context),
+    rows: compact([
+      buildTargetRow('carbs', intake.carbsG, targets.carbsG),
+      relevance.protein > 0 && buildTargetRow('protein', intake.proteinG, targets.proteinG),
+      relevance.produce > 0 && buildTargetRow('produce', intake.produceG, targets.produceG),
+      relevance.ceilings > 0 && buildCeilingRow('Fat', intake.fatG, targets.fatCeilingG),
+      relevance.ceilings > 0 && buildCeilingRow('Fiber', intake.fiberG, targets.fiberCeilingG),
+    ]),
+    notes: listNotes(items, intake),
+  };
+}
