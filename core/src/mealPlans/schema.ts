@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
 import { dayIndexSchema, DAYS_PER_WEEK, idSchema, LIMITS, localDateSchema } from '../common';
-import { dietTagSchema, foodIdSchema } from '../foods';
-import { macrosSchema, mealSlotSchema } from '../meals';
+import { dietaryNeedSchema, dietTagSchema, foodIdSchema } from '../foods';
+import { mealSchema, mealSlotSchema } from '../meals';
 import { dayLoadSchema } from '../schedule';
 import { amountSchema } from './amounts';
 import { mealPlanSetupSchema } from './setup';
+
+const macrosSchema = mealSchema.pick({ kcal: true, proteinG: true, carbsG: true, fatG: true });
 
 /** Selects the icon of a meal. */
 const dishKindSchema = z.enum([
@@ -52,7 +54,9 @@ const recipeSchema = z.object({
   servingScale: z.number(),
   ingredients: z.array(recipeIngredientSchema),
   steps: z.array(z.string()),
-  /** User-facing sentences such as "Tamari in place of soy sauce." */
+  /** The dietary needs that determined the substitutions. */
+  adaptedFor: z.array(dietaryNeedSchema),
+  /** User-facing sentences such as "Made with tamari to fit your dietary needs." */
   substitutions: z.array(z.string()),
   /** `kcal` and `macros` are for one serving without sides. */
   kcal: z.int(),
