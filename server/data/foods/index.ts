@@ -1,16 +1,24 @@
 import { ALCOHOLIC_DRINKS } from './alcoholicDrinks';
+import { ASIAN_DISHES } from './asianDishes';
+import { BREAKFASTS } from './breakfasts';
 import { DAIRY } from './dairy';
 import type { FoodGroup } from './definition';
 import { DRINKS } from './drinks';
 import { FATS } from './fats';
 import { FRUITS } from './fruits';
 import { GRAINS } from './grains';
+import { LATIN_DISHES } from './latinDishes';
 import { LEGUMES } from './legumes';
+import { MAIN_DISHES } from './mainDishes';
 import { NUTS_AND_SEEDS } from './nutsAndSeeds';
+import { PIZZA_AND_PASTA } from './pizzaAndPasta';
 import { PROTEINS } from './proteins';
+import { SALADS } from './salads';
 import { SANDWICHES } from './sandwiches';
 import { SAUCES } from './sauces';
+import { SNACKS } from './snacks';
 import { SOFT_DRINKS } from './softDrinks';
+import { SOUPS } from './soups';
 import { SPORTS_DRINKS } from './sportsDrinks';
 import { STARCHY_VEGETABLES } from './starchyVegetables';
 import { SWEETS } from './sweets';
@@ -33,4 +41,12 @@ export const FOOD_GROUPS: FoodGroup[] = [
   { category: 'soft_drink', definitions: SOFT_DRINKS },
   { category: 'sports_drink', definitions: SPORTS_DRINKS },
   { category: 'alcohol', definitions: ALCOHOLIC_DRINKS },
+  { category: 'snack', definitions: SNACKS },
+  { category: 'dish', definitions: BREAKFASTS },
+  { category: 'dish', definitions: PIZZA_AND_PASTA },
+  { category: 'dish', definitions: LATIN_DISHES },
+  { category: 'dish', definitions: ASIAN_DISHES },
+  { category: 'dish', definitions: MAIN_DISHES },
+  { category: 'dish', definitions: SOUPS },
+  { category: 'dish', definitions: SALADS },
 ];
