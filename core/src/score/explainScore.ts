@@ -2,8 +2,9 @@ import { compact } from 'es-toolkit';
 
 import { MEAL_SLOT_LABELS, type MealSlot } from '../meals';
 import { DAY_LOAD_LABELS, type MealContext } from '../schedule';
-import { getMealIntake, type MealIntake } from './mealIntake';
-import { getMealTargets } from './mealTargets';
+import { assessMeal } from './mealAssessment';
+import type { MealIntake } from './mealIntake';
+import { CEILING_NUTRIENTS, type CeilingNutrient, TARGET_NUTRIENTS, type TargetNutrient } from './mealThresholds';
 import { getPrimaryPhase } from './mealTiming';
 import type { ScoredFood, ScoreInput } from './scoreInput';
 
@@ -25,10 +26,17 @@ export interface ScoreExplanation {
   notes: string[];
 }
 
-const TARGET_TEXTS = {
-  carbs: { label: 'Carbs', benefit: 'keep your legs fresh late in games' },
-  protein: { label: 'Protein', benefit: 'repair and build muscle' },
-  produce: { label: 'Fruit and veggies', benefit: 'help you stay healthy all season' },
+const NUTRIENT_LABELS: Record<TargetNutrient | CeilingNutrient, string> = {
+  carbs: 'Carbs',
+  protein: 'Protein',
+  produce: 'Fruit and veggies',
+  fat: 'Fat',
+  fiber: 'Fiber',
+};
+const NUTRIENT_BENEFITS: Record<TargetNutrient, string> = {
+  carbs: 'keep your legs fresh',
+  protein: 'repair and build muscle',
+  produce: 'help you stay healthy all season',
 };
 const MINUTES_PER_HOUR = 60;
 const QUICK_CARBS_HOURS = 1.5;
@@ -69,8 +77,9 @@ function describeSituation(slot: MealSlot, context: MealContext): string {
   }
 }
 
-function buildTargetRow(nutrient: keyof typeof TARGET_TEXTS, intakeG: number, targetG: number): ScoreRow {
-  const { label, benefit } = TARGET_TEXTS[nutrient];
+function buildTargetRow(nutrient: TargetNutrient, intakeG: number, targetG: number): ScoreRow {
+  const label = NUTRIENT_LABELS[nutrient];
+  const benefit = NUTRIENT_BENEFITS[nutrient];
   const grams = Math.round(intakeG);
   const referenceGrams = Math.round(targetG);
   const isMet = grams >= referenceGrams;
@@ -78,7 +87,8 @@ function buildTargetRow(nutrient: keyof typeof TARGET_TEXTS, intakeG: number, ta
   return { label, grams, kind: 'target', referenceGrams, isMet, sentence };
 }
 
-function buildCeilingRow(label: string, intakeG: number, ceilingG: number): ScoreRow {
+function buildCeilingRow(nutrient: CeilingNutrient, intakeG: number, ceilingG: number): ScoreRow {
+  const label = NUTRIENT_LABELS[nutrient];
   const grams = Math.round(intakeG);
   const referenceGrams = Math.round(ceilingG);
   const isMet = grams <= referenceGrams;
@@ -89,25 +99,25 @@ function buildCeilingRow(label: string, intakeG: number, ceilingG: number): Scor
 }
 
 function listNotes(items: readonly ScoredFood[], intake: MealIntake): string[] {
-  const sugarGrams = Math.round(intake.discountedSugarG);
+  const uncountedGrams = Math.round(intake.uncountedCarbsG);
   return compact([
-    sugarGrams > 0 && `Sweets and sweet drinks count in part, so ${sugarGrams} g of sugar isn’t in the carbs above.`,
+    uncountedGrams > 0 &&
+      `Sweets and sweet drinks only go so far, so ${uncountedGrams} g of their carbs aren’t counted here.`,
     items.some((item) => item.category === 'alcohol') && 'Alcohol slows recovery, so it adds nothing to the score.',
   ]);
 }
 
-export function explainScore({ items, slot, context }: ScoreInput): ScoreExplanation {
-  const intake = getMealIntake(items, context);
-  const { relevance, ...targets } = getMealTargets(slot, context);
+export function explainScore(input: ScoreInput): ScoreExplanation {
+  const { intake, targets, ceilings } = assessMeal(input);
+  const targetRows = TARGET_NUTRIENTS.filter((nutrient) => targets[nutrient].relevance > 0).map((nutrient) =>
+    buildTargetRow(nutrient, intake[`${nutrient}G`], targets[nutrient].grams),
+  );
+  const ceilingRows = CEILING_NUTRIENTS.filter((nutrient) => ceilings[nutrient].relevance > 0).map((nutrient) =>
+    buildCeilingRow(nutrient, intake[`${nutrient}G`], ceilings[nutrient].grams),
+  );
   return {
-    situation: describeSituation(slot, context),
-    rows: compact([
-      buildTargetRow('carbs', intake.carbsG, targets.carbsG),
-      relevance.protein > 0 && buildTargetRow('protein', intake.proteinG, targets.proteinG),
-      relevance.produce > 0 && buildTargetRow('produce', intake.produceG, targets.produceG),
-      relevance.ceilings > 0 && buildCeilingRow('Fat', intake.fatG, targets.fatCeilingG),
-      relevance.ceilings > 0 && buildCeilingRow('Fiber', intake.fiberG, targets.fiberCeilingG),
-    ]),
-    notes: listNotes(items, intake),
+    situation: describeSituation(input.slot, input.context),
+    rows: [...targetRows, ...ceilingRows],
+    notes: listNotes(input.items, intake),
   };
 }

@@ -5,5 +5,5 @@ export * from './nextMealAdvice';
 export * from './scoreBand';
 export type { ScoredFood, ScoreInput } from './scoreInput';
 export { type MealScore, SCORE_PART_LABELS, SCORE_PARTS, scoreMeal, type ScorePart } from './scoreMeal';
-export * from './tip';
+export { createTip, type TipInput } from './tip';
 export { hasRestrictionWording } from './tipFilter';

@@ -1,7 +1,7 @@
-import { formatInTimeZone } from 'date-fns-tz';
+import { addHours } from 'date-fns';
 import { compact, minBy } from 'es-toolkit';
 
-import { addLocalDays, getInstant, getLocalDate, getLocalTime, HOUR_MS, type Instant, MINUTE_MS } from '../common';
+import { addLocalDays, getInstant, getLocalDate, getLocalTime, HOUR_MS, type Instant } from '../common';
 import type { MealSlot } from '../meals';
 import type { MealContext } from '../schedule';
 import { DAY_START_TIME, getMainMealSlot } from './mealSlot';
@@ -26,37 +26,29 @@ export interface NextMeal {
   hoursFromNow: number;
 }
 
-interface NextMealInput {
+export interface NextMealInput {
   now: Instant;
   timeZone: string;
   context: MealContext;
-  lastMeal: { hoursAgo: number; slot: MealSlot } | null;
+  /** A null `slot` is unknown, and counts as a main meal. */
+  lastMeal: { hoursAgo: number; slot: MealSlot | null } | null;
 }
 
 const ROUTINE_MEALS = [
-  { occasion: 'breakfast', menu: 'breakfast', usualTime: '07:30', latestTime: '10:30' },
-  { occasion: 'lunch', menu: 'main', usualTime: '12:00', latestTime: '14:30' },
-  { occasion: 'dinner', menu: 'main', usualTime: '18:30', latestTime: '21:00' },
+  { occasion: 'breakfast', menu: 'breakfast', earliestTime: '07:30', latestTime: '10:00' },
+  { occasion: 'lunch', menu: 'main', earliestTime: '12:00', latestTime: '14:00' },
+  { occasion: 'dinner', menu: 'main', earliestTime: '17:30', latestTime: '21:00' },
 ] as const;
-const EARLIEST_EATING_TIME = '06:00';
+export const EARLIEST_EATING_TIME = '06:00';
 const LATEST_BEDTIME_SNACK_TIME = '22:30';
+const LATEST_MAIN_MEAL_TIME = '23:30';
 
 const PRE_GAME_MEAL_LEAD_HOURS = { usual: 3, min: 2 };
 const PRE_EVENT_SNACK_LEAD_HOURS = { usual: 1, min: 0.25 };
 const RECOVERY_WINDOW_HOURS = 2;
+const BEDTIME_SNACK_INTERVAL_HOURS = 2.5;
 /** The minimum interval between two main meals, and between a snack and any other food. */
 const MIN_INTERVAL_HOURS = { mainMeals: 2.5, snack: 1 };
-const CLOCK_STEP_MS = 15 * MINUTE_MS;
-
-function addHours(now: Instant, hours: number): Date {
-  return new Date(Date.parse(now) + Math.round(hours * HOUR_MS));
-}
-
-/** Returns the time `hours` after `now`, rounded down to a quarter hour, as "4 PM" or "4:30 PM". */
-export function formatClockTime(now: Instant, hours: number, timeZone: string): string {
-  const timeMs = Math.floor(addHours(now, hours).getTime() / CLOCK_STEP_MS) * CLOCK_STEP_MS;
-  return formatInTimeZone(timeMs, timeZone, 'h:mm a').replace(':00', '');
-}
 
 function getMinDelayHours({ lastMeal }: NextMealInput, size: 'mainMeal' | 'snack'): number {
   if (!lastMeal) return 0;
@@ -65,14 +57,15 @@ function getMinDelayHours({ lastMeal }: NextMealInput, size: 'mainMeal' | 'snack
 }
 
 function planPreGameMeal(input: NextMealInput, hoursUntilGame: number): NextMeal | null {
-  if (hoursUntilGame < PRE_GAME_MEAL_LEAD_HOURS.min) return null;
+  const minDelayHours = getMinDelayHours(input, 'mainMeal');
+  if (hoursUntilGame - minDelayHours < PRE_GAME_MEAL_LEAD_HOURS.min) return null;
   for (const leadHours of [PRE_GAME_MEAL_LEAD_HOURS.usual, PRE_GAME_MEAL_LEAD_HOURS.min]) {
-    const hoursFromNow = Math.max(0, hoursUntilGame - leadHours);
+    const hoursFromNow = Math.max(minDelayHours, hoursUntilGame - leadHours);
     const localTime = getLocalTime(addHours(input.now, hoursFromNow), input.timeZone);
-    if (localTime < EARLIEST_EATING_TIME) continue;
-    if (hoursFromNow < getMinDelayHours(input, 'mainMeal')) return null;
-    const menu = getMainMealSlot(localTime) === 'breakfast' ? 'breakfast' : 'preGameMeal';
-    return { occasion: 'preGameMeal', menu, hoursFromNow };
+    if (localTime >= EARLIEST_EATING_TIME) {
+      const menu = getMainMealSlot(localTime) === 'breakfast' ? 'breakfast' : 'preGameMeal';
+      return { occasion: 'preGameMeal', menu, hoursFromNow };
+    }
   }
   return null;
 }
@@ -107,31 +100,36 @@ function planPracticeMeal(input: NextMealInput): NextMeal | null {
 
 function planRecoveryMeal({ now, timeZone, context, lastMeal }: NextMealInput): NextMeal | null {
   const hoursSinceEvent = Math.min(context.hoursSinceGame ?? Infinity, context.hoursSincePractice ?? Infinity);
-  const hasRecoveryMeal = lastMeal !== null && lastMeal.slot !== 'snack' && lastMeal.hoursAgo <= hoursSinceEvent;
-  if (hoursSinceEvent > RECOVERY_WINDOW_HOURS || hasRecoveryMeal) return null;
-  const menu = getMainMealSlot(getLocalTime(now, timeZone)) === 'breakfast' ? 'breakfast' : 'main';
-  return { occasion: 'recovery', menu, hoursFromNow: 0 };
+  if (hoursSinceEvent > RECOVERY_WINDOW_HOURS) return null;
+  const localTime = getLocalTime(now, timeZone);
+  const isNight = localTime > LATEST_MAIN_MEAL_TIME || localTime < EARLIEST_EATING_TIME;
+  const hasEatenSinceEvent = lastMeal !== null && lastMeal.hoursAgo <= hoursSinceEvent;
+  if (hasEatenSinceEvent && (isNight || lastMeal.slot !== 'snack')) return null;
+  const mainMenu = getMainMealSlot(localTime) === 'breakfast' ? 'breakfast' : 'main';
+  return { occasion: 'recovery', menu: isNight ? 'snack' : mainMenu, hoursFromNow: 0 };
 }
 
 function planRoutineMeal(input: NextMealInput): NextMeal {
   const { now, timeZone, context, lastMeal } = input;
-  const localTime = getLocalTime(now, timeZone);
   const getHoursUntil = (time: string, dayOffset = 0): number => {
     const instant = getInstant(addLocalDays(getLocalDate(now, timeZone), dayOffset), time, timeZone);
     return (Date.parse(instant) - Date.parse(now)) / HOUR_MS;
   };
   const isLastMealToday = lastMeal !== null && lastMeal.hoursAgo <= -getHoursUntil(DAY_START_TIME);
   const lastMealIndex = isLastMealToday ? ROUTINE_MEALS.findIndex((meal) => meal.occasion === lastMeal.slot) : -1;
-  const routineMeal = ROUTINE_MEALS.slice(lastMealIndex + 1).find((meal) => localTime < meal.latestTime);
+  const minDelayHours = getMinDelayHours(input, 'mainMeal');
+  const routineMeal = ROUTINE_MEALS.slice(lastMealIndex + 1).find(
+    (meal) => minDelayHours < getHoursUntil(meal.latestTime),
+  );
   if (routineMeal) {
-    const hoursFromNow = Math.max(getHoursUntil(routineMeal.usualTime), getMinDelayHours(input, 'mainMeal'));
+    const hoursFromNow = Math.max(getHoursUntil(routineMeal.earliestTime), minDelayHours);
     return { occasion: routineMeal.occasion, menu: routineMeal.menu, hoursFromNow };
   }
-  const snackDelayHours = getMinDelayHours(input, 'mainMeal');
+  const snackDelayHours = Math.max(0, BEDTIME_SNACK_INTERVAL_HOURS - (lastMeal?.hoursAgo ?? Infinity));
   if (context.load !== 'rest' && snackDelayHours <= getHoursUntil(LATEST_BEDTIME_SNACK_TIME)) {
     return { occasion: 'bedtimeSnack', menu: 'snack', hoursFromNow: snackDelayHours };
   }
-  return { occasion: 'breakfast', menu: 'breakfast', hoursFromNow: getHoursUntil(ROUTINE_MEALS[0].usualTime, 1) };
+  return { occasion: 'breakfast', menu: 'breakfast', hoursFromNow: getHoursUntil(ROUTINE_MEALS[0].earliestTime, 1) };
 }
 
 /** Returns the player's next chance to eat. Food for an event replaces a regular meal that falls too close to it. */

@@ -1,11 +1,11 @@
+import { upperFirst } from 'es-toolkit';
+
 import { getDayIndex, getLocalDate, getLocalTime, HOUR_MS, type Instant } from '../common';
 import type { DietaryNeed } from '../foods';
-import type { MealSlot } from '../meals';
 import type { MealContext } from '../schedule';
 import { getMainMealSlot, isUsualMealTime } from './mealSlot';
-import { getMealTargets } from './mealTargets';
-import { formatClockTime, planNextMeal } from './nextMeal';
-import { findTipFoods, formatServings } from './tipFoods';
+import { type NextMealInput, planNextMeal } from './nextMeal';
+import { describeMealTime, describePlate, getNextMealTargets, type NextMealTextInput } from './nextMealText';
 
 export interface NextMealAdviceInput {
   now: Instant;
@@ -13,21 +13,51 @@ export interface NextMealAdviceInput {
   /** The meal context at `now`. */
   context: MealContext;
   dietaryNeeds: readonly DietaryNeed[];
+  /** Only decides which meal comes next. Amounts never depend on what was logged. */
   lastMealAt: Instant | null;
 }
 
-export function createNextMealAdvice({
-  now,
-  timeZone,
-  context,
-  dietaryNeeds,
-  lastMealAt,
-}: NextMealAdviceInput): string {
-  const lastMealTime = getLocalTime(lastMealAt ?? now, timeZone);
-  const slot: MealSlot = isUsualMealTime(lastMealTime) ? getMainMealSlot(lastMealTime) : 'snack';
-  const lastMeal = lastMealAt ? { hoursAgo: (Date.parse(now) - Date.parse(lastMealAt)) / HOUR_MS, slot } : null;
-  const { menu, hoursFromNow } = planNextMeal({ now, timeZone, context, lastMeal });
-  const foods = findTipFoods('carbs', menu, dietaryNeeds);
-  const food = foods[getDayIndex(getLocalDate(now, timeZone)) % foods.length];
-  return `Next: ${formatServings(food, getMealTargets('lunch', context).carbsG)} at ${formatClockTime(now, hoursFromNow, timeZone)}.`;
+const CARBS_STEP_G = 10;
+
+function getLastMeal({ now, timeZone, lastMealAt }: NextMealAdviceInput): NextMealInput['lastMeal'] {
+  if (lastMealAt === null) return null;
+  const localTime = getLocalTime(lastMealAt, timeZone);
+  return {
+    hoursAgo: Math.max(0, Date.parse(now) - Date.parse(lastMealAt)) / HOUR_MS,
+    slot: isUsualMealTime(localTime) ? getMainMealSlot(localTime) : null,
+  };
+}
+
+export function createNextMealAdvice(input: NextMealAdviceInput): string {
+  const { now, timeZone, context, dietaryNeeds } = input;
+  const nextMeal = planNextMeal({ now, timeZone, context, lastMeal: getLastMeal(input) });
+  // Constant while a meal is pending. Lunch and dinner share a menu, so dinner takes the next variant.
+  const variantIndex = getDayIndex(getLocalDate(now, timeZone)) + (nextMeal.occasion === 'dinner' ? 1 : 0);
+  const textInput: NextMealTextInput = { nextMeal, now, timeZone, context, dietaryNeeds, variantIndex };
+  const mealTime = describeMealTime(textInput);
+  const plate = describePlate(textInput);
+  switch (nextMeal.occasion) {
+    case 'preGameMeal': {
+      const carbsG = Math.round(getNextMealTargets(textInput).carbs.grams / CARBS_STEP_G) * CARBS_STEP_G;
+      return `Pre-game meal ${mealTime}: about ${carbsG} g of carbs. Start with ${plate}.`;
+    }
+    case 'preGameSnack':
+      return `Top off for tip-off with ${plate} ${mealTime}.`;
+    case 'halftime':
+      return `Pack ${plate} for halftime, and keep sipping water.`;
+    case 'prePractice':
+      return `Fuel up for practice with ${plate} ${mealTime}.`;
+    case 'postGame':
+    case 'postPractice':
+    case 'recovery':
+      return `Refuel ${mealTime} with ${plate}.`;
+    case 'bedtimeSnack':
+      return `Recover overnight with ${plate} ${mealTime}.`;
+    case 'breakfast':
+    case 'lunch':
+    case 'dinner': {
+      const action = `${upperFirst(mealTime)}, start with ${plate}.`;
+      return context.hoursUntilGame === null ? action : `Stock up for the game. ${action}`;
+    }
+  }
 }

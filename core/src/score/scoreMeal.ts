@@ -1,9 +1,9 @@
-import { clamp, mapValues, sumBy } from 'es-toolkit';
+import { mapValues, sumBy } from 'es-toolkit';
 
 import type { MealContext } from '../schedule';
 import { type Curve, evaluateCurve, interpolateValue } from './curve';
-import { getMealIntake, type MealIntake } from './mealIntake';
-import { getMealTargets, type MealTargets } from './mealTargets';
+import { assessMeal, type MealAssessment } from './mealAssessment';
+import { CEILING_NUTRIENTS, type CeilingNutrient, TARGET_NUTRIENTS, type TargetNutrient } from './mealThresholds';
 import { getPhaseWeights } from './mealTiming';
 import type { ScoreInput } from './scoreInput';
 
@@ -23,10 +23,14 @@ export interface MealScore {
 
 export const MAX_SCORE = 100;
 
-/** Below 1, so the first grams toward a target earn more than the last. */
-const COVERAGE_EXPONENT = 0.8;
+/** Maps the fraction of a target that was eaten to its credit. The first grams earn more than the last. */
+const COVERAGE_CURVE: Curve = [
+  [0, 0],
+  [0.5, 0.65],
+  [1, 1],
+];
 
-const NUTRIENT_WEIGHTS: Record<ScorePart, { carbs: number; protein: number; produce: number }> = {
+const NUTRIENT_WEIGHTS: Record<ScorePart, Record<TargetNutrient, number>> = {
   sprints: { carbs: 0.9, protein: 0.1, produce: 0 },
   endurance: { carbs: 0.6, protein: 0, produce: 0.4 },
   recovery: { carbs: 0.1, protein: 0.7, produce: 0.2 },
@@ -38,43 +42,39 @@ const PART_WEIGHTS: Record<ScorePart, { base: number; preGame: number; postEvent
   recovery: { base: 0.35, preGame: 0.15, postEvent: 0.45 },
 };
 
-// Each curve maps the grams per kg above a pre-game ceiling to the fraction of a part that is lost.
-const FAT_PENALTY_CURVE: Curve = [
-  [0, 0],
-  [0.3, 0.45],
-  [0.8, 0.7],
-];
-const FIBER_PENALTY_CURVE: Curve = [
-  [0, 0],
-  [0.25, 0.3],
-];
+/** Each curve maps the grams per kg above a ceiling to the fraction of a part that is lost. */
+const PENALTY_CURVES: Record<CeilingNutrient, Curve> = {
+  fat: [
+    [0, 0],
+    [0.3, 0.45],
+    [0.8, 0.7],
+  ],
+  fiber: [
+    [0, 0],
+    [0.25, 0.4],
+  ],
+  protein: [
+    [0, 0],
+    [0.4, 0.4],
+  ],
+};
 
-/** Returns the fraction of the credit for `targetG` that `grams` earns, from 0 to 1. */
-function getCoverage(grams: number, targetG: number): number {
-  return clamp(grams / targetG, 0, 1) ** COVERAGE_EXPONENT;
-}
-
-function getPartCoverage(part: ScorePart, intake: MealIntake, targets: MealTargets): number {
-  const weights = NUTRIENT_WEIGHTS[part];
-  const terms = [
-    { weight: weights.carbs, coverage: getCoverage(intake.carbsG, targets.carbsG) },
-    { weight: weights.protein * targets.relevance.protein, coverage: getCoverage(intake.proteinG, targets.proteinG) },
-    { weight: weights.produce * targets.relevance.produce, coverage: getCoverage(intake.produceG, targets.produceG) },
-  ];
+function getPartCoverage(part: ScorePart, { intake, targets }: MealAssessment): number {
+  const terms = TARGET_NUTRIENTS.map((nutrient) => ({
+    weight: NUTRIENT_WEIGHTS[part][nutrient] * targets[nutrient].relevance,
+    coverage: evaluateCurve(COVERAGE_CURVE, intake[`${nutrient}G`] / targets[nutrient].grams),
+  }));
   return sumBy(terms, (term) => term.weight * term.coverage) / sumBy(terms, (term) => term.weight);
 }
 
-/** Returns the fractions of the sprints and endurance parts that are lost to slow digestion before a game. */
-export function getDigestionPenalties(
-  intake: MealIntake,
-  targets: MealTargets,
-  weightKg: number,
-): { fat: number; fiber: number } {
-  const { ceilings } = targets.relevance;
-  return {
-    fat: ceilings * evaluateCurve(FAT_PENALTY_CURVE, (intake.fatG - targets.fatCeilingG) / weightKg),
-    fiber: ceilings * evaluateCurve(FIBER_PENALTY_CURVE, (intake.fiberG - targets.fiberCeilingG) / weightKg),
-  };
+/** Returns the fraction of the sprints and endurance parts that remains after the pre-game penalties. */
+function getDigestionFactor({ intake, ceilings, context }: MealAssessment): number {
+  let factor = 1;
+  for (const nutrient of CEILING_NUTRIENTS) {
+    const excessGPerKg = (intake[`${nutrient}G`] - ceilings[nutrient].grams) / context.weightKg;
+    factor *= 1 - ceilings[nutrient].relevance * evaluateCurve(PENALTY_CURVES[nutrient], excessGPerKg);
+  }
+  return factor;
 }
 
 function getPartWeights(context: MealContext): Record<ScorePart, number> {
@@ -85,19 +85,20 @@ function getPartWeights(context: MealContext): Record<ScorePart, number> {
   );
 }
 
-export function scoreMeal({ items, slot, context }: ScoreInput): MealScore {
-  const intake = getMealIntake(items, context);
-  const targets = getMealTargets(slot, context);
-  const penalties = getDigestionPenalties(intake, targets, context.weightKg);
-  const digestionFactor = (1 - penalties.fat) * (1 - penalties.fiber);
+export function scoreAssessment(assessment: MealAssessment): MealScore {
+  const digestionFactor = getDigestionFactor(assessment);
   const parts: Record<ScorePart, number> = {
-    sprints: MAX_SCORE * getPartCoverage('sprints', intake, targets) * digestionFactor,
-    endurance: MAX_SCORE * getPartCoverage('endurance', intake, targets) * digestionFactor,
-    recovery: MAX_SCORE * getPartCoverage('recovery', intake, targets),
+    sprints: MAX_SCORE * getPartCoverage('sprints', assessment) * digestionFactor,
+    endurance: MAX_SCORE * getPartCoverage('endurance', assessment) * digestionFactor,
+    recovery: MAX_SCORE * getPartCoverage('recovery', assessment),
   };
-  const partWeights = getPartWeights(context);
+  const partWeights = getPartWeights(assessment.context);
   return {
     fuelScore: Math.round(sumBy(SCORE_PARTS, (part) => parts[part] * partWeights[part])),
     parts: mapValues(parts, (value) => Math.round(value)),
   };
+}
+
+export function scoreMeal(input: ScoreInput): MealScore {
+  return scoreAssessment(assessMeal(input));
 }

@@ -1,109 +1,340 @@
-import { clamp } from 'es-toolkit';
+import type { DietTag } from '../foods';
+import type { TargetNutrient } from './mealThresholds';
 
-import { type DietaryNeed, type DietTag, meetsDietaryNeeds } from '../foods';
-
-export type TipNutrient = 'carbs' | 'protein' | 'produce';
 export type TipMenu = 'breakfast' | 'main' | 'snack' | 'preGameMeal' | 'preEventSnack' | 'halftime';
 
 export interface TipFood {
   /** The id in the server's food table. */
   foodId: string;
-  nutrient: TipNutrient;
-  /** The text for one serving, and the text that follows a count of two or more. */
-  singular: string;
-  plural: string;
   servingGrams: number;
-  /** Grams of `nutrient` in one serving. */
+  /** The grams in one serving of the nutrient that the food is listed under. */
   nutrientGrams: number;
-  maxServingCount: number;
-  menus: TipMenu[];
   dietTags: DietTag[];
+  menus: TipMenu[];
+  /** The text for one serving, two servings and so on, up to the most that a tip may suggest. */
+  amountTexts: string[];
+  /** Offered only when a dietary need excludes another food for the same nutrient and menu. */
+  isSubstitute?: true;
 }
 
-type TipFoodRow = [
-  foodId: string,
-  singular: string,
-  plural: string,
-  servingGrams: number,
-  nutrientGrams: number,
-  maxServingCount: number,
-  menus: TipMenu[],
-  dietTags: DietTag[],
-];
-
-// prettier-ignore
-const ROWS_BY_NUTRIENT: Record<TipNutrient, TipFoodRow[]> = {
+export const TIP_FOODS: Record<TargetNutrient, TipFood[]> = {
   carbs: [
-    ['white-rice', 'a cup of rice', 'cups of rice', 158, 44, 2, ['main', 'preGameMeal'], []],
-    ['pasta', 'a cup of pasta', 'cups of pasta', 140, 43, 2, ['main', 'preGameMeal'], ['gluten']],
-    ['baked-potato', 'a baked potato', 'baked potatoes', 173, 36, 2, ['main', 'preGameMeal'], []],
-    ['oatmeal', 'a cup of oatmeal', 'cups of oatmeal', 234, 28, 2, ['breakfast'], ['gluten']],
-    ['bagel', 'a bagel', 'bagels', 105, 55, 1, ['breakfast', 'preEventSnack', 'snack'], ['gluten']],
-    ['white-bread', 'a slice of toast', 'slices of toast', 28, 14, 3, ['breakfast'], ['gluten']],
-    ['banana', 'a banana', 'bananas', 118, 27, 1, ['breakfast', 'snack', 'preEventSnack', 'halftime'], []],
-    ['orange-juice', 'a glass of orange juice', 'glasses of orange juice', 248, 26, 1, ['breakfast'], []],
-    ['pretzels', 'a handful of pretzels', 'handfuls of pretzels', 28, 22, 2, ['snack', 'preEventSnack', 'halftime'], ['gluten']],
-    ['applesauce', 'an applesauce pouch', 'applesauce pouches', 90, 13, 2, ['preEventSnack', 'halftime'], []],
-    ['rice-cake', 'a rice cake', 'rice cakes', 9, 7, 4, ['snack', 'preEventSnack'], []],
+    {
+      foodId: 'white-rice',
+      servingGrams: 158,
+      nutrientGrams: 45,
+      dietTags: [],
+      menus: ['main', 'preGameMeal'],
+      amountTexts: ['a cup of rice', 'two cups of rice', 'three cups of rice'],
+    },
+    {
+      foodId: 'pasta',
+      servingGrams: 140,
+      nutrientGrams: 43,
+      dietTags: ['gluten'],
+      menus: ['main', 'preGameMeal'],
+      amountTexts: ['a cup of pasta', 'two cups of pasta', 'three cups of pasta'],
+    },
+    {
+      foodId: 'baked-potato',
+      servingGrams: 173,
+      nutrientGrams: 37,
+      dietTags: [],
+      menus: ['main'],
+      amountTexts: ['a baked potato', 'two baked potatoes'],
+    },
+    {
+      foodId: 'sweet-potato',
+      servingGrams: 150,
+      nutrientGrams: 31,
+      dietTags: [],
+      menus: ['main'],
+      amountTexts: ['a sweet potato', 'two sweet potatoes'],
+    },
+    {
+      foodId: 'rice-noodles',
+      servingGrams: 176,
+      nutrientGrams: 42,
+      dietTags: [],
+      menus: ['preGameMeal'],
+      amountTexts: ['a cup of rice noodles', 'two cups of rice noodles', 'three cups of rice noodles'],
+      isSubstitute: true,
+    },
+    {
+      foodId: 'banana',
+      servingGrams: 118,
+      nutrientGrams: 27,
+      dietTags: [],
+      menus: ['snack', 'preEventSnack', 'halftime'],
+      amountTexts: ['a banana'],
+    },
+    {
+      foodId: 'pretzels',
+      servingGrams: 28,
+      nutrientGrams: 22,
+      dietTags: ['gluten'],
+      menus: ['snack', 'preEventSnack', 'halftime'],
+      amountTexts: ['a handful of pretzels', 'two handfuls of pretzels'],
+    },
+    {
+      foodId: 'bagel',
+      servingGrams: 105,
+      nutrientGrams: 55,
+      dietTags: ['gluten'],
+      menus: ['breakfast', 'snack'],
+      amountTexts: ['a bagel'],
+    },
+    {
+      foodId: 'oatmeal',
+      servingGrams: 234,
+      nutrientGrams: 28,
+      dietTags: ['gluten'],
+      menus: ['breakfast'],
+      amountTexts: ['a cup of oatmeal', 'two cups of oatmeal'],
+    },
+    {
+      foodId: 'toast',
+      servingGrams: 27,
+      nutrientGrams: 15,
+      dietTags: ['gluten'],
+      menus: ['breakfast'],
+      amountTexts: ['a slice of toast', 'two slices of toast', 'three slices of toast'],
+    },
+    {
+      foodId: 'boiled-potatoes',
+      servingGrams: 156,
+      nutrientGrams: 31,
+      dietTags: [],
+      menus: ['breakfast'],
+      amountTexts: ['a cup of potatoes', 'two cups of potatoes'],
+      isSubstitute: true,
+    },
+    {
+      foodId: 'applesauce',
+      servingGrams: 90,
+      nutrientGrams: 10,
+      dietTags: [],
+      menus: ['preEventSnack', 'halftime'],
+      amountTexts: ['an applesauce pouch', 'two applesauce pouches'],
+    },
+    {
+      foodId: 'raisins',
+      servingGrams: 43,
+      nutrientGrams: 34,
+      dietTags: [],
+      menus: ['preEventSnack'],
+      amountTexts: ['a small box of raisins'],
+    },
+    {
+      foodId: 'rice-cakes',
+      servingGrams: 9,
+      nutrientGrams: 7,
+      dietTags: [],
+      menus: ['snack'],
+      amountTexts: ['a rice cake', 'two rice cakes', 'three rice cakes'],
+      isSubstitute: true,
+    },
   ],
   protein: [
-    ['chicken-breast', 'a palm-sized piece of chicken', 'palm-sized pieces of chicken', 85, 26, 1, ['main', 'preGameMeal'], ['meat']],
-    ['salmon', 'a salmon fillet', 'salmon fillets', 120, 28, 1, ['main'], ['fish']],
-    ['tuna', 'a can of tuna', 'cans of tuna', 113, 22, 1, ['main', 'preGameMeal'], ['fish']],
-    ['tofu', 'a cup of tofu', 'cups of tofu', 250, 22, 1, ['main', 'preGameMeal'], []],
-    ['lentils', 'a cup of lentils', 'cups of lentils', 198, 18, 1, ['main'], []],
-    ['egg', 'an egg', 'eggs', 50, 6, 3, ['breakfast'], ['egg']],
-    ['greek-yogurt', 'a cup of Greek yogurt', 'cups of Greek yogurt', 200, 20, 1, ['breakfast', 'snack'], ['dairy']],
-    ['milk', 'a glass of milk', 'glasses of milk', 244, 8, 2, ['breakfast', 'snack'], ['dairy']],
-    ['soy-milk', 'a glass of soy milk', 'glasses of soy milk', 244, 7, 2, ['breakfast', 'snack'], []],
+    {
+      foodId: 'chicken-breast',
+      servingGrams: 85,
+      nutrientGrams: 26,
+      dietTags: ['meat'],
+      menus: ['main', 'preGameMeal'],
+      amountTexts: ['a palm-sized piece of chicken'],
+    },
+    {
+      foodId: 'tuna',
+      servingGrams: 120,
+      nutrientGrams: 23,
+      dietTags: ['fish'],
+      menus: ['main', 'preGameMeal'],
+      amountTexts: ['a can of tuna'],
+    },
+    {
+      foodId: 'steak',
+      servingGrams: 85,
+      nutrientGrams: 25,
+      dietTags: ['meat'],
+      menus: ['main'],
+      amountTexts: ['a palm-sized steak'],
+    },
+    {
+      foodId: 'salmon',
+      servingGrams: 170,
+      nutrientGrams: 38,
+      dietTags: ['fish'],
+      menus: ['main'],
+      amountTexts: ['a salmon fillet'],
+    },
+    {
+      foodId: 'greek-yogurt',
+      servingGrams: 245,
+      nutrientGrams: 24,
+      dietTags: ['dairy'],
+      menus: ['breakfast', 'snack'],
+      amountTexts: ['a cup of Greek yogurt'],
+    },
+    {
+      foodId: 'chocolate-milk',
+      servingGrams: 250,
+      nutrientGrams: 9,
+      dietTags: ['dairy'],
+      menus: ['snack'],
+      amountTexts: ['a cup of chocolate milk', 'two cups of chocolate milk'],
+    },
+    {
+      foodId: 'milk',
+      servingGrams: 244,
+      nutrientGrams: 8,
+      dietTags: ['dairy'],
+      menus: ['breakfast'],
+      amountTexts: ['a cup of milk', 'two cups of milk'],
+    },
+    {
+      foodId: 'boiled-egg',
+      servingGrams: 50,
+      nutrientGrams: 6,
+      dietTags: ['egg'],
+      menus: ['breakfast', 'snack'],
+      amountTexts: ['an egg', 'two eggs', 'three eggs'],
+    },
+    {
+      foodId: 'cottage-cheese',
+      servingGrams: 226,
+      nutrientGrams: 24,
+      dietTags: ['dairy'],
+      menus: ['breakfast', 'snack'],
+      amountTexts: ['a cup of cottage cheese'],
+    },
+    {
+      foodId: 'tofu',
+      servingGrams: 126,
+      nutrientGrams: 22,
+      dietTags: [],
+      menus: ['main', 'preGameMeal'],
+      amountTexts: ['half a cup of tofu'],
+      isSubstitute: true,
+    },
+    {
+      foodId: 'lentils',
+      servingGrams: 198,
+      nutrientGrams: 18,
+      dietTags: [],
+      menus: ['main'],
+      amountTexts: ['a cup of lentils'],
+      isSubstitute: true,
+    },
+    {
+      foodId: 'black-beans',
+      servingGrams: 172,
+      nutrientGrams: 15,
+      dietTags: [],
+      menus: ['main'],
+      amountTexts: ['a cup of black beans'],
+      isSubstitute: true,
+    },
+    {
+      foodId: 'soy-milk',
+      servingGrams: 243,
+      nutrientGrams: 6,
+      dietTags: [],
+      menus: ['breakfast', 'snack'],
+      amountTexts: ['a cup of soy milk', 'two cups of soy milk'],
+      isSubstitute: true,
+    },
+    {
+      foodId: 'tofu',
+      servingGrams: 126,
+      nutrientGrams: 22,
+      dietTags: [],
+      menus: ['breakfast'],
+      amountTexts: ['half a cup of scrambled tofu'],
+      isSubstitute: true,
+    },
+    {
+      foodId: 'edamame',
+      servingGrams: 155,
+      nutrientGrams: 18,
+      dietTags: [],
+      menus: ['snack'],
+      amountTexts: ['a cup of edamame'],
+      isSubstitute: true,
+    },
   ],
   produce: [
-    ['broccoli', 'a cup of broccoli', 'cups of broccoli', 155, 155, 1, ['main'], []],
-    ['green-beans', 'a cup of green beans', 'cups of green beans', 125, 125, 1, ['main'], []],
-    ['carrots', 'a handful of baby carrots', 'handfuls of baby carrots', 85, 85, 2, ['main'], []],
-    ['strawberries', 'a cup of strawberries', 'cups of strawberries', 150, 150, 1, ['breakfast', 'snack'], []],
-    ['orange', 'an orange', 'oranges', 140, 140, 1, ['breakfast', 'snack'], []],
-    ['apple', 'an apple', 'apples', 180, 180, 1, ['breakfast', 'snack'], []],
+    {
+      foodId: 'broccoli',
+      servingGrams: 156,
+      nutrientGrams: 156,
+      dietTags: [],
+      menus: ['main'],
+      amountTexts: ['a cup of broccoli'],
+    },
+    {
+      foodId: 'green-salad',
+      servingGrams: 150,
+      nutrientGrams: 150,
+      dietTags: [],
+      menus: ['main'],
+      amountTexts: ['a big side salad'],
+    },
+    {
+      foodId: 'green-beans',
+      servingGrams: 125,
+      nutrientGrams: 125,
+      dietTags: [],
+      menus: ['main'],
+      amountTexts: ['a cup of green beans'],
+    },
+    {
+      foodId: 'carrots',
+      servingGrams: 128,
+      nutrientGrams: 128,
+      dietTags: [],
+      menus: ['main'],
+      amountTexts: ['a cup of carrots'],
+    },
+    {
+      foodId: 'strawberries',
+      servingGrams: 152,
+      nutrientGrams: 152,
+      dietTags: [],
+      menus: ['breakfast', 'snack'],
+      amountTexts: ['a cup of strawberries'],
+    },
+    {
+      foodId: 'banana',
+      servingGrams: 118,
+      nutrientGrams: 118,
+      dietTags: [],
+      menus: ['breakfast'],
+      amountTexts: ['a banana'],
+    },
+    {
+      foodId: 'grapes',
+      servingGrams: 151,
+      nutrientGrams: 151,
+      dietTags: [],
+      menus: ['snack'],
+      amountTexts: ['a cup of grapes'],
+    },
+    {
+      foodId: 'orange',
+      servingGrams: 140,
+      nutrientGrams: 140,
+      dietTags: [],
+      menus: ['breakfast', 'snack'],
+      amountTexts: ['an orange'],
+    },
+    {
+      foodId: 'apple',
+      servingGrams: 182,
+      nutrientGrams: 182,
+      dietTags: [],
+      menus: ['breakfast', 'snack'],
+      amountTexts: ['an apple'],
+    },
   ],
 };
-
-const COUNT_WORDS = ['two', 'three', 'four'];
-
-/**
- * A tip cannot know how meat was slaughtered, or what a food is eaten with or after, so these tags are
- * excluded in addition to the ones that the need forbids outright.
- */
-const CONDITIONAL_TAGS: Partial<Record<DietaryNeed, DietTag[]>> = {
-  halal: ['meat'],
-  kosher: ['meat', 'dairy', 'fish'],
-};
-
-export function listTipFoods(nutrient: TipNutrient): TipFood[] {
-  return ROWS_BY_NUTRIENT[nutrient].map(
-    ([foodId, singular, plural, servingGrams, nutrientGrams, maxServingCount, menus, dietTags]) => ({
-      foodId,
-      nutrient,
-      singular,
-      plural,
-      servingGrams,
-      nutrientGrams,
-      maxServingCount,
-      menus,
-      dietTags,
-    }),
-  );
-}
-
-export function findTipFoods(nutrient: TipNutrient, menu: TipMenu, needs: readonly DietaryNeed[]): TipFood[] {
-  const excludedTags = needs.flatMap((need) => CONDITIONAL_TAGS[need] ?? []);
-  return listTipFoods(nutrient).filter(
-    ({ menus, dietTags }) =>
-      menus.includes(menu) && meetsDietaryNeeds(dietTags, needs) && !dietTags.some((tag) => excludedTags.includes(tag)),
-  );
-}
-
-/** Returns the household amount of `food` nearest to `nutrientGrams`, such as "two cups of rice". */
-export function formatServings(food: TipFood, nutrientGrams: number): string {
-  const servingCount = clamp(Math.round(nutrientGrams / food.nutrientGrams), 1, food.maxServingCount);
-  return servingCount === 1 ? food.singular : `${COUNT_WORDS[servingCount - 2]} ${food.plural}`;
-}
