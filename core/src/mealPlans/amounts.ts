@@ -38,7 +38,7 @@ const IRREGULAR_PLURALS: Partial<Record<string, string>> = {
 };
 
 /** Rounds a positive `value` to the nearest quarter, and never to zero: "¾", "1½", "3". */
-export function formatFraction(value: number): string {
+export function formatMixedNumber(value: number): string {
   const quarterCount = Math.max(1, Math.round(value * 4));
   const integerPart = Math.floor(quarterCount / 4);
   return `${integerPart > 0 ? integerPart : ''}${QUARTER_GLYPHS[quarterCount % 4]}`;
@@ -46,7 +46,7 @@ export function formatFraction(value: number): string {
 
 function formatCount(count: number, noun: string): string {
   const isPlural = Math.round(count * 4) > 4;
-  return `${formatFraction(count)} ${isPlural ? (IRREGULAR_PLURALS[noun] ?? `${noun}s`) : noun}`;
+  return `${formatMixedNumber(count)} ${isPlural ? (IRREGULAR_PLURALS[noun] ?? `${noun}s`) : noun}`;
 }
 
 function formatCups(cups: number): string {
@@ -56,8 +56,8 @@ function formatCups(cups: number): string {
 function formatMass(grams: number, units: Units): string {
   if (units === 'metric') return grams < 1000 ? `${Math.round(grams)} g` : `${round(grams / 1000, 2)} kg`;
   const ounces = grams / GRAMS_PER_OUNCE;
-  if (Math.round(ounces) >= OUNCES_PER_POUND) return `${formatFraction(ounces / OUNCES_PER_POUND)} lb`;
-  return `${ounces < 2 ? formatFraction(ounces) : Math.round(ounces)} oz`;
+  if (Math.round(ounces) >= OUNCES_PER_POUND) return `${formatMixedNumber(ounces / OUNCES_PER_POUND)} lb`;
+  return `${ounces < 2 ? formatMixedNumber(ounces) : Math.round(ounces)} oz`;
 }
 
 function formatMetricVolume(ml: number): string {
@@ -73,9 +73,9 @@ export function formatIngredientAmount({ qty, unit, gramsPerCup }: Amount, units
       return units === 'imperial' ? formatCups(qty / ML_PER_CUP) : formatMetricVolume(qty);
     case 'tsp':
     case 'tbsp':
-      return `${formatFraction(qty)} ${unit}`;
+      return `${formatMixedNumber(qty)} ${unit}`;
     case 'piece':
-      return formatFraction(qty);
+      return formatMixedNumber(qty);
     default:
       return formatCount(qty, unit);
   }

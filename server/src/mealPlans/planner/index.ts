@@ -1,0 +1,3 @@
+export type { MealPlanResult } from './buildMealPlan';
+export { applyMealSwap, listMealSwaps, setMealStatus } from './editMealPlan';
+export { type MealWeekRequest, planMealWeek } from './planMealWeek';
