@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './billing';
 export * from './common';
 export * from './foods';
 export * from './games';

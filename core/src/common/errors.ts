@@ -61,3 +61,11 @@ export function createValidationError({ issues }: z.core.$ZodError): DomainError
   }
   return new DomainError('invalid_request', issues[0].message, { fieldErrors });
 }
+
+export function createNotFoundError(): DomainError {
+  return new DomainError('not_found', 'We couldn’t find that.');
+}
+
+export function createDeletedError(): DomainError {
+  return new DomainError('deleted', 'That was already deleted.');
+}

@@ -1,2 +1,4 @@
 export * from './items';
+export * from './scanLimit';
 export * from './schema';
+export * from './scoring';

@@ -1,5 +1,6 @@
 import { round, sumBy } from 'es-toolkit';
 
+import { createFieldError } from '../common';
 import type { Food, Nutrients } from '../foods';
 import type { Macros, MealItem, MealItemInput } from './schema';
 
@@ -43,4 +44,16 @@ export function buildMealItem(food: Food, input: Partial<MealItemInput> = {}): M
 
 export function resizeMealItem(item: MealItem, grams: number): MealItem {
   return { ...item, grams, ...sumMacros([{ grams, per100g: item.per100g }]) };
+}
+
+/** Throws a `DomainError` for a `foodId` that `foods` does not contain. */
+export function resolveMealItems(
+  inputs: readonly MealItemInput[],
+  foods: { findFood(id: string): Food | undefined },
+): MealItem[] {
+  return inputs.map((input) => {
+    const food = foods.findFood(input.foodId);
+    if (!food) throw createFieldError('items', 'One of these foods isn’t in our list. Replace it and try again.');
+    return buildMealItem(food, input);
+  });
 }

@@ -33,7 +33,7 @@ export const mealItemInputSchema = z.object({
 });
 export type MealItemInput = z.infer<typeof mealItemInputSchema>;
 
-const macrosSchema = z.object({ kcal: z.int(), proteinG: z.number(), carbsG: z.number(), fatG: z.number() });
+export const macrosSchema = z.object({ kcal: z.int(), proteinG: z.number(), carbsG: z.number(), fatG: z.number() });
 export type Macros = z.infer<typeof macrosSchema>;
 
 /** Carries a copy of its food's values, so that the phone can re-score it without the food table. */
@@ -86,3 +86,6 @@ export type Meal = z.infer<typeof mealSchema>;
 /** One use of the daily scan allowance. `id` is the meal's id, and the record outlives the meal. */
 export const scanChargeSchema = z.object({ id: idSchema, profileId: idSchema, localDate: localDateSchema });
 export type ScanCharge = z.infer<typeof scanChargeSchema>;
+
+export const photoQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') });
+export type PhotoSize = z.infer<typeof photoQuerySchema>['size'];

@@ -19,6 +19,7 @@ export const eventInputSchema = z.object({
 export type EventInput = z.infer<typeof eventInputSchema>;
 
 export const eventBatchSchema = z.object({ events: z.array(eventInputSchema).min(1).max(LIMITS.eventsPerRequest) });
+export const eventIdsSchema = z.object({ ids: z.array(idSchema).min(1).max(LIMITS.eventsPerRequest) });
 
 export const scheduleEventSchema = eventInputSchema.extend({ profileId: idSchema, localDate: localDateSchema });
 export type ScheduleEvent = z.infer<typeof scheduleEventSchema>;

@@ -1,1 +1,2 @@
-export {};
+export * from './page';
+export * from './records';

@@ -1,0 +1,55 @@
+CREATE TABLE training_plans (
+  profile_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
+  id uuid NOT NULL,
+  rev bigint NOT NULL,
+  week_start date NOT NULL,
+  days integer NOT NULL,
+  session_min integer NOT NULL,
+  location text NOT NULL,
+  focus text NOT NULL,
+  has_hoop boolean NOT NULL,
+  position text NOT NULL,
+  level text NOT NULL,
+  phase text NOT NULL,
+  notices text[] NOT NULL,
+  sessions jsonb NOT NULL,
+  PRIMARY KEY (profile_id, id),
+  UNIQUE (profile_id, week_start)
+);
+
+CREATE TABLE drills (
+  profile_id uuid NOT NULL,
+  id uuid NOT NULL,
+  rev bigint NOT NULL,
+  plan_id uuid NOT NULL,
+  day_index integer NOT NULL,
+  local_date date NOT NULL,
+  "order" integer NOT NULL,
+  library_id text NOT NULL,
+  name text NOT NULL,
+  block text NOT NULL,
+  category text NOT NULL,
+  instructions text NOT NULL,
+  sets integer NOT NULL,
+  reps integer,
+  rep_unit text,
+  seconds integer,
+  rest_seconds integer NOT NULL,
+  minutes integer NOT NULL,
+  jump_count integer NOT NULL,
+  body_regions text[] NOT NULL,
+  equipment text[] NOT NULL,
+  setup text NOT NULL,
+  steps text[] NOT NULL,
+  cues text[] NOT NULL,
+  mistake text NOT NULL,
+  easier text NOT NULL,
+  harder text NOT NULL,
+  diagram jsonb,
+  completed_at timestamptz,
+  PRIMARY KEY (profile_id, id),
+  FOREIGN KEY (profile_id, plan_id) REFERENCES training_plans ON DELETE CASCADE
+);
+CREATE INDEX ON drills (profile_id, rev);
+CREATE INDEX ON drills (profile_id, local_date);
+CREATE INDEX ON drills (profile_id, plan_id);

@@ -1,0 +1,58 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import { DAY_MS, type Instant } from '@hoopfed/core';
+
+import { type Queryable, queryFirstRow, queryRows } from '../database/pool';
+
+const SESSION_LIFETIME_MS = 90 * DAY_MS;
+/** The expiry is extended at most once per interval, so most requests need no write. */
+const RENEWAL_INTERVAL_MS = DAY_MS;
+
+export interface ActiveSession {
+  tokenHash: Buffer;
+  accountId: string;
+  expiresAt: Instant;
+  /** Null until onboarding creates the profile. */
+  profileId: string | null;
+  /** The profile's current revision, or 0 without a profile. */
+  revision: number;
+}
+
+export function hashToken(token: string): Buffer {
+  return createHash('sha256').update(token).digest();
+}
+
+function getSessionExpiry(now: Date): Date {
+  return new Date(now.getTime() + SESSION_LIFETIME_MS);
+}
+
+/** Returns the bearer token. Only its hash is stored. */
+export async function createSession(database: Queryable, accountId: string, now: Date): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await queryRows(database, 'INSERT INTO sessions (token_hash, account_id, expires_at) VALUES ($1, $2, $3)', [
+    hashToken(token),
+    accountId,
+    getSessionExpiry(now),
+  ]);
+  return token;
+}
+
+/** Finds the unexpired session of `token` and extends its expiry. */
+export async function resumeSession(database: Queryable, token: string, now: Date): Promise<ActiveSession | undefined> {
+  const session = await queryFirstRow<ActiveSession>(
+    database,
+    `SELECT token_hash AS "tokenHash", account_id AS "accountId", expires_at AS "expiresAt",
+            profiles.id AS "profileId", coalesce(profiles.rev, 0) AS revision
+     FROM sessions LEFT JOIN profiles ON profiles.auth_id = sessions.account_id
+     WHERE token_hash = $1 AND expires_at > $2`,
+    [hashToken(token), now],
+  );
+  const renewedExpiry = getSessionExpiry(now);
+  if (session && renewedExpiry.getTime() - Date.parse(session.expiresAt) >= RENEWAL_INTERVAL_MS) {
+    await queryRows(database, 'UPDATE sessions SET expires_at = $2 WHERE token_hash = $1', [
+      session.tokenHash,
+      renewedExpiry,
+    ]);
+  }
+  return session;
+}

@@ -1,0 +1,6 @@
+import type { AppDependencies } from '../dependencies';
+import { createRouter, type Router } from '../http/router';
+
+export function createMealPlanRoutes(_dependencies: AppDependencies): Router {
+  return createRouter();
+}

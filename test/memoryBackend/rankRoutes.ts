@@ -1,0 +1,1 @@
+export function addRankRoutes(app, state) {}
