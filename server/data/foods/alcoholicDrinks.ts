@@ -11,4 +11,5 @@ export const ALCOHOLIC_DRINKS: FoodDefinition[] = [
   { id: 'cocktail', name: 'Cocktail', aliases: ['margarita', 'mojito', 'mixed drink'], portions: { glass: 205 }, usualGrams: 205, ingredients: { liquor: 50, 'lemon-lime-soda': 150, sugar: 5 } },
   { id: 'hard-seltzer', name: 'Hard seltzer', aliases: ['white claw'], portions: { can: 355 }, usualGrams: 355, ingredients: { liquor: 41, 'sparkling-water': 312, sugar: 2 } },
   { id: 'hard-cider', name: 'Hard cider', portions: { can: 355 }, usualGrams: 355, ingredients: { liquor: 41, 'apple-juice': 190, water: 124 } },
+  { id: 'liqueur', name: 'Liqueur', aliases: ['limoncello'], portions: { shot: 52 }, usualGrams: 52, ndbNumber: '14414', dietTags: ['alcohol'] },
 ];

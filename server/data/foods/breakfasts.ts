@@ -2,10 +2,10 @@ import type { FoodDefinition } from './definition';
 
 // prettier-ignore
 export const BREAKFASTS: FoodDefinition[] = [
-  { id: 'pancakes', name: 'Pancakes', aliases: ['hotcakes', 'buttermilk pancakes'], portions: { pancake: 60 }, usualGrams: 180, ndbNumber: '18293', dietTags: ['dairy', 'egg', 'gluten'] },
+  { id: 'pancakes', name: 'Pancakes', aliases: ['hotcakes', 'buttermilk pancakes', 'pancakes with syrup', 'chocolate chip pancakes'], portions: { pancake: 60 }, usualGrams: 180, ndbNumber: '18293', dietTags: ['dairy', 'egg', 'gluten'] },
   { id: 'blueberry-pancakes', name: 'Blueberry pancakes', portions: { pancake: 65 }, usualGrams: 195, ndbNumber: '18294', dietTags: ['dairy', 'egg', 'gluten'] },
   { id: 'protein-pancakes', name: 'Protein pancakes', aliases: ['kodiak cakes', 'oatmeal pancakes'], portions: { pancake: 60 }, usualGrams: 180, ingredients: { 'oats-dry': 40, 'whey-protein-powder': 20, 'egg-raw': 50, banana: 60, milk: 40, 'vegetable-oil': 4 }, cookedGrams: 190 },
-  { id: 'waffles', name: 'Waffles', aliases: ['belgian waffle'], portions: { waffle: 75, 'Belgian waffle': 150 }, usualGrams: 150, ndbNumber: '18367', dietTags: ['dairy', 'egg', 'gluten'] },
+  { id: 'waffles', name: 'Waffles', aliases: ['belgian waffle', 'chocolate chip waffles'], portions: { waffle: 75, 'Belgian waffle': 150 }, usualGrams: 150, ndbNumber: '18367', dietTags: ['dairy', 'egg', 'gluten'] },
   { id: 'toaster-waffles', name: 'Toaster waffles', aliases: ['eggo', 'frozen waffles'], portions: { waffle: 33 }, usualGrams: 99, ndbNumber: '18403', dietTags: ['dairy', 'egg', 'gluten'] },
   { id: 'french-toast', name: 'French toast', aliases: ['eggy bread', 'torrijas'], portions: { slice: 65 }, usualGrams: 195, ndbNumber: '18269', dietTags: ['dairy', 'egg', 'gluten'] },
   { id: 'crepes', name: 'Crêpes', aliases: ['swedish pancakes'], portions: { 'crêpe': 60 }, usualGrams: 120, ingredients: { flour: 25, 'whole-milk': 50, 'egg-raw': 25, butter: 5, sugar: 3 }, cookedGrams: 92 },
@@ -16,7 +16,7 @@ export const BREAKFASTS: FoodDefinition[] = [
   { id: 'egg-white-omelet', name: 'Egg white omelet', portions: { omelet: 200 }, usualGrams: 200, ingredients: { 'egg-whites': 165, spinach: 20, tomato: 20, 'olive-oil': 5 } },
   { id: 'frittata', name: 'Frittata', aliases: ['egg bake', 'egg bites', 'egg muffins'], portions: { slice: 170 }, usualGrams: 170, ingredients: { omelet: 120, 'boiled-potatoes': 20, spinach: 20, cheddar: 12 } },
   { id: 'spanish-tortilla', name: 'Spanish tortilla', aliases: ['spanish omelet'], portions: { slice: 150 }, usualGrams: 150, ingredients: { 'egg-raw': 60, 'boiled-potatoes': 80, onion: 15, 'olive-oil': 10 }, cookedGrams: 150 },
-  { id: 'quiche', name: 'Quiche', aliases: ['quiche lorraine'], portions: { slice: 150 }, usualGrams: 150, ingredients: { flour: 22, butter: 13, 'egg-raw': 40, 'half-and-half': 45, 'swiss-cheese': 20, bacon: 8 }, cookedGrams: 135 },
+  { id: 'quiche', name: 'Quiche', aliases: ['quiche lorraine'], portions: { slice: 150 }, usualGrams: 150, ingredients: { flour: 22, butter: 17, 'egg-raw': 40, 'half-and-half': 40, 'swiss-cheese': 22, bacon: 10 }, cookedGrams: 130 },
   { id: 'eggs-benedict', name: 'Eggs Benedict', portions: { half: 124 }, usualGrams: 248, ingredients: { 'english-muffin': 57, 'poached-egg': 100, 'canadian-bacon': 45, butter: 30, 'egg-raw': 15 } },
   { id: 'shakshuka', name: 'Shakshuka', aliases: ['shakshouka'], portions: { serving: 335 }, usualGrams: 335, ingredients: { 'poached-egg': 100, 'crushed-tomatoes': 160, 'bell-pepper': 40, onion: 25, 'olive-oil': 10 } },
   { id: 'huevos-rancheros', name: 'Huevos rancheros', portions: { plate: 304 }, usualGrams: 304, ingredients: { 'fried-egg': 92, 'corn-tortilla': 52, salsa: 70, 'pinto-beans': 70, 'queso-fresco': 15, 'vegetable-oil': 5 } },
@@ -25,7 +25,7 @@ export const BREAKFASTS: FoodDefinition[] = [
   { id: 'tofu-scramble', name: 'Tofu scramble', portions: { cup: 200 }, usualGrams: 200, ingredients: { tofu: 150, 'bell-pepper': 30, spinach: 20, 'olive-oil': 6 } },
   { id: 'breakfast-burrito', name: 'Breakfast burrito', aliases: ['egg burrito', 'breakfast wrap'], portions: { burrito: 280 }, usualGrams: 280, ingredients: { 'flour-tortilla': 72, 'scrambled-eggs': 110, 'roasted-potatoes': 45, 'breakfast-sausage': 30, cheddar: 23 } },
   { id: 'breakfast-tacos', name: 'Breakfast tacos', portions: { taco: 105 }, usualGrams: 210, ingredients: { 'flour-tortilla': 32, 'scrambled-eggs': 55, bacon: 8, cheddar: 10 } },
-  { id: 'bacon-egg-and-cheese-sandwich', name: 'Bacon, egg and cheese sandwich', aliases: ['bec', 'bacon egg and cheese', 'breakfast sandwich'], portions: { sandwich: 176 }, usualGrams: 176, ingredients: { 'hamburger-bun': 65, 'fried-egg': 70, bacon: 20, 'american-cheese': 21 } },
+  { id: 'bacon-egg-and-cheese-sandwich', name: 'Bacon, egg and cheese sandwich', aliases: ['bec', 'bacon egg and cheese', 'breakfast sandwich', 'bacon and egg roll'], portions: { sandwich: 176 }, usualGrams: 176, ingredients: { 'hamburger-bun': 65, 'fried-egg': 70, bacon: 20, 'american-cheese': 21 } },
   { id: 'sausage-egg-and-cheese-sandwich', name: 'Sausage, egg and cheese sandwich', aliases: ['sausage mcmuffin', 'sausage egg and cheese', 'mcgriddle'], portions: { sandwich: 165 }, usualGrams: 165, ndbNumber: '21022', dietTags: ['meat', 'pork', 'dairy', 'egg', 'gluten'] },
   { id: 'ham-egg-and-cheese-muffin', name: 'Ham, egg and cheese muffin', aliases: ['egg mcmuffin'], portions: { sandwich: 135 }, usualGrams: 135, ndbNumber: '21021', dietTags: ['meat', 'pork', 'dairy', 'egg', 'gluten'] },
   { id: 'egg-and-cheese-sandwich', name: 'Egg and cheese sandwich', aliases: ['egg sandwich', 'egg and cheese bagel'], portions: { sandwich: 148 }, usualGrams: 148, ingredients: { 'english-muffin': 57, 'fried-egg': 70, 'american-cheese': 21 } },
@@ -48,5 +48,6 @@ export const BREAKFASTS: FoodDefinition[] = [
   { id: 'yogurt-parfait', name: 'Yogurt parfait', aliases: ['yogurt bowl', 'yogurt with granola', 'yogurt with berries', 'parfait'], portions: { bowl: 293, cup: 220 }, usualGrams: 293, ingredients: { 'greek-yogurt': 180, 'mixed-berries': 70, granola: 35, honey: 8 } },
   { id: 'acai-bowl', name: 'Açaí bowl', aliases: ['smoothie bowl'], portions: { bowl: 415 }, usualGrams: 415, ingredients: { 'mixed-berries': 170, banana: 110, 'apple-juice': 60, avocado: 25, granola: 40, honey: 10 } },
   { id: 'chia-pudding', name: 'Chia pudding', portions: { cup: 235 }, usualGrams: 235, ingredients: { 'chia-seeds': 30, milk: 190, 'maple-syrup': 15 } },
-  { id: 'congee', name: 'Congee', aliases: ['rice porridge', 'jook'], portions: { bowl: 405, cup: 245 }, usualGrams: 405, ingredients: { 'white-rice': 120, 'chicken-broth': 260, 'chicken-breast': 25 } },
+  { id: 'congee', name: 'Congee', aliases: ['rice porridge', 'jook'], portions: { bowl: 405, cup: 245 }, usualGrams: 405, ingredients: { 'white-rice': 100, 'chicken-broth': 285, 'chicken-breast': 20 } },
+  { id: 'oatmeal-with-milk', name: 'Oatmeal with milk', aliases: ['porridge with milk'], portions: { cup: 245 }, usualGrams: 368, ingredients: { 'oats-dry': 40, milk: 220 }, cookedGrams: 245 },
 ];

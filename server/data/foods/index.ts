@@ -24,13 +24,14 @@ import { STARCHY_VEGETABLES } from './starchyVegetables';
 import { SWEETS } from './sweets';
 import { VEGETABLES } from './vegetables';
 
+/** Search breaks ties by this order, and within a group by the order of its definitions. */
 export const FOOD_GROUPS: FoodGroup[] = [
-  { category: 'grain', definitions: GRAINS },
-  { category: 'starchy_vegetable', definitions: STARCHY_VEGETABLES },
-  { category: 'vegetable', definitions: VEGETABLES },
-  { category: 'fruit', definitions: FRUITS },
-  { category: 'legume', definitions: LEGUMES },
   { category: 'protein', definitions: PROTEINS },
+  { category: 'fruit', definitions: FRUITS },
+  { category: 'starchy_vegetable', definitions: STARCHY_VEGETABLES },
+  { category: 'legume', definitions: LEGUMES },
+  { category: 'vegetable', definitions: VEGETABLES },
+  { category: 'grain', definitions: GRAINS },
   { category: 'dairy', definitions: DAIRY },
   { category: 'nut_seed', definitions: NUTS_AND_SEEDS },
   { category: 'fat', definitions: FATS },

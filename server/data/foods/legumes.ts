@@ -20,7 +20,7 @@ export const LEGUMES: FoodDefinition[] = [
   { id: 'lentils-dry', name: 'Lentils, dry', portions: { cup: 192 }, usualGrams: 64, ndbNumber: '16069', dietTags: [] },
   { id: 'red-lentils-dry', name: 'Red lentils, dry', portions: { cup: 192 }, usualGrams: 64, ndbNumber: '16144', dietTags: [] },
   { id: 'baked-beans', name: 'Baked beans', portions: { cup: 254 }, usualGrams: 191, ndbNumber: '16006', dietTags: [] },
-  { id: 'refried-beans', name: 'Refried beans', portions: { cup: 240 }, usualGrams: 120, ndbNumber: '36418', dietTags: ['meat', 'pork'] },
+  { id: 'refried-beans', name: 'Refried beans', portions: { cup: 240 }, usualGrams: 120, ndbNumber: '16103', dietTags: ['meat', 'pork'] },
   { id: 'black-eyed-peas', name: 'Black-eyed peas', portions: { cup: 171 }, usualGrams: 128, ndbNumber: '16063', dietTags: [] },
   { id: 'lima-beans', name: 'Lima beans', aliases: ['butter beans'], portions: { cup: 188 }, usualGrams: 94, ndbNumber: '16072', dietTags: [] },
   { id: 'fava-beans', name: 'Fava beans', aliases: ['broad beans', 'ful medames'], portions: { cup: 170 }, usualGrams: 128, ndbNumber: '16053', dietTags: [] },

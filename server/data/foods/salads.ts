@@ -3,7 +3,7 @@ import type { FoodDefinition } from './definition';
 // prettier-ignore
 export const SALADS: FoodDefinition[] = [
   { id: 'caesar-salad', name: 'Caesar salad', portions: { bowl: 186, cup: 80 }, usualGrams: 186, ingredients: { lettuce: 130, 'caesar-dressing': 28, croutons: 18, parmesan: 10 } },
-  { id: 'chicken-caesar-salad', name: 'Chicken Caesar salad', portions: { bowl: 310, cup: 105 }, usualGrams: 310, ingredients: { 'caesar-salad': 200, 'chicken-breast': 110 } },
+  { id: 'chicken-caesar-salad', name: 'Chicken Caesar salad', aliases: ['chicken caesar'], portions: { bowl: 310, cup: 105 }, usualGrams: 310, ingredients: { 'caesar-salad': 200, 'chicken-breast': 110 } },
   { id: 'grilled-chicken-salad', name: 'Grilled chicken salad', aliases: ['salad with chicken'], portions: { bowl: 348, cup: 100 }, usualGrams: 348, ingredients: { 'green-salad': 200, 'chicken-breast': 120, vinaigrette: 28 } },
   { id: 'crispy-chicken-salad', name: 'Crispy chicken salad', portions: { bowl: 358, cup: 100 }, usualGrams: 358, ingredients: { 'green-salad': 200, 'chicken-tenders': 110, cheddar: 18, 'ranch-dressing': 30 } },
   { id: 'cobb-salad', name: 'Cobb salad', portions: { bowl: 414, cup: 110 }, usualGrams: 414, ingredients: { lettuce: 130, 'chicken-breast': 80, 'boiled-egg': 50, avocado: 45, tomato: 45, bacon: 16, 'blue-cheese': 20, vinaigrette: 28 } },

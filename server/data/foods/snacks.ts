@@ -3,11 +3,11 @@ import type { FoodDefinition } from './definition';
 // prettier-ignore
 export const SNACKS: FoodDefinition[] = [
   { id: 'potato-chips', name: 'Potato chips', aliases: ['chips', 'crisps', 'lays', 'pringles'], portions: { 'small bag': 28, cup: 20 }, usualGrams: 42, ndbNumber: '19411', dietTags: [] },
-  { id: 'tortilla-chips', name: 'Tortilla chips', aliases: ['corn chips'], portions: { handful: 28, chip: 3 }, usualGrams: 42, ndbNumber: '19056', dietTags: [] },
+  { id: 'tortilla-chips', name: 'Tortilla chips', aliases: ['corn chips', 'corn crisps'], portions: { handful: 28, chip: 3 }, usualGrams: 42, ndbNumber: '19056', dietTags: [] },
   { id: 'nacho-cheese-chips', name: 'Nacho cheese chips', aliases: ['doritos', 'takis'], portions: { 'small bag': 28 }, usualGrams: 42, ndbNumber: '19057', dietTags: ['dairy'] },
   { id: 'cheese-puffs', name: 'Cheese puffs', aliases: ['cheetos', 'hot cheetos'], portions: { 'small bag': 28 }, usualGrams: 42, ndbNumber: '19008', dietTags: ['dairy'] },
   { id: 'pita-chips', name: 'Pita chips', portions: { handful: 28 }, usualGrams: 28, ndbNumber: '25037', dietTags: ['gluten'] },
-  { id: 'veggie-chips', name: 'Veggie chips', aliases: ['veggie straws'], portions: { 'small bag': 28 }, usualGrams: 28, ndbNumber: '25040', dietTags: [] },
+  { id: 'veggie-chips', name: 'Veggie chips', portions: { 'small bag': 28 }, usualGrams: 28, ndbNumber: '25040', dietTags: [] },
   { id: 'banana-chips', name: 'Banana chips', aliases: ['plantain chips'], portions: { handful: 28 }, usualGrams: 28, ndbNumber: '19400', dietTags: [] },
   { id: 'pretzels', name: 'Pretzels', portions: { handful: 28, cup: 40 }, usualGrams: 42, ndbNumber: '19047', dietTags: ['gluten'] },
   { id: 'soft-pretzel', name: 'Soft pretzel', portions: { pretzel: 115 }, usualGrams: 115, ndbNumber: '43109', dietTags: ['dairy', 'gluten'] },
@@ -23,7 +23,7 @@ export const SNACKS: FoodDefinition[] = [
   { id: 'rice-crackers', name: 'Rice crackers', portions: { handful: 28 }, usualGrams: 28, ndbNumber: '25071', dietTags: ['gluten'] },
   { id: 'granola-bar', name: 'Granola bar', aliases: ['nature valley', 'oat bar', 'muesli bar', 'flapjack'], portions: { bar: 42 }, usualGrams: 42, ndbNumber: '19015', dietTags: ['honey', 'gluten', 'nuts'] },
   { id: 'chewy-granola-bar', name: 'Chewy granola bar', aliases: ['chocolate chip granola bar'], portions: { bar: 28 }, usualGrams: 28, ndbNumber: '19404', dietTags: ['dairy', 'gluten', 'nuts'] },
-  { id: 'protein-bar', name: 'Protein bar', aliases: ['quest bar'], portions: { bar: 60 }, usualGrams: 60, ndbNumber: '25067', dietTags: ['dairy', 'gluten', 'nuts'] },
+  { id: 'protein-bar', name: 'Protein bar', aliases: ['quest bar', 'rxbar'], portions: { bar: 60 }, usualGrams: 60, ndbNumber: '25067', dietTags: ['dairy', 'gluten', 'nuts'] },
   { id: 'energy-bar', name: 'Energy bar', aliases: ['clif bar'], portions: { bar: 68 }, usualGrams: 68, ndbNumber: '25051', dietTags: ['dairy', 'gluten', 'nuts'] },
   { id: 'nut-bar', name: 'Nut bar', aliases: ['kind bar', 'larabar'], portions: { bar: 40 }, usualGrams: 40, ingredients: { almonds: 14, peanuts: 10, honey: 9, 'dried-cranberries': 7 } },
   { id: 'cereal-bar', name: 'Cereal bar', aliases: ['nutri-grain', 'breakfast bar'], portions: { bar: 37 }, usualGrams: 37, ndbNumber: '43595', dietTags: ['dairy', 'gluten'] },
