@@ -102,7 +102,7 @@ function listNotes(items: readonly ScoredFood[], intake: MealIntake): string[] {
   const uncountedGrams = Math.round(intake.uncountedCarbsG);
   return compact([
     uncountedGrams > 0 &&
-      `Sweets and sweet drinks only go so far, so ${uncountedGrams} g of their carbs aren’t counted here.`,
+      `Sweet and fried extras only fuel you so far, so ${uncountedGrams} g of their carbs aren’t counted here.`,
     items.some((item) => item.category === 'alcohol') && 'Alcohol slows recovery, so it adds nothing to the score.',
   ]);
 }

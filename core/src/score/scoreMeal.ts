@@ -59,12 +59,14 @@ const PENALTY_CURVES: Record<CeilingNutrient, Curve> = {
   ],
 };
 
+/** The weight of a waived nutrient passes to carbs. */
 function getPartCoverage(part: ScorePart, { intake, targets }: MealAssessment): number {
-  const terms = TARGET_NUTRIENTS.map((nutrient) => ({
-    weight: NUTRIENT_WEIGHTS[part][nutrient] * targets[nutrient].relevance,
-    coverage: evaluateCurve(COVERAGE_CURVE, intake[`${nutrient}G`] / targets[nutrient].grams),
-  }));
-  return sumBy(terms, (term) => term.weight * term.coverage) / sumBy(terms, (term) => term.weight);
+  const getCoverage = (nutrient: TargetNutrient): number =>
+    evaluateCurve(COVERAGE_CURVE, intake[`${nutrient}G`] / targets[nutrient].grams);
+  return sumBy(TARGET_NUTRIENTS, (nutrient) => {
+    const coverage = interpolateValue(getCoverage('carbs'), getCoverage(nutrient), targets[nutrient].relevance);
+    return NUTRIENT_WEIGHTS[part][nutrient] * coverage;
+  });
 }
 
 /** Returns the fraction of the sprints and endurance parts that remains after the pre-game penalties. */

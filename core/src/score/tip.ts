@@ -25,6 +25,7 @@ export const SAFE_DEFAULT_TIP =
 const VARIANT_COUNT = 6;
 /** Matches prose in the Latin alphabet, which is the only text that the wording filters can judge. */
 const PLAIN_PROSE_PATTERN = /^[A-Za-z][A-Za-zÀ-ÿ0-9 .,;:!?'’()%/½&+–—-]+$/;
+const HOST_NAME_PATTERN = /\w\.[a-z]{2,}/;
 
 /** Depends only on the time, so a portion edit keeps the foods, and the same time on the next day changes them. */
 function getFirstVariantIndex(takenAt: Instant): number {
@@ -52,7 +53,8 @@ function screenSuggestedTip({ suggestedTip = '', dietaryNeeds }: TipInput): stri
   const tip = suggestedTip.replace(/\s+/g, ' ').trim();
   if (hasRestrictionWording(tip)) return SAFE_DEFAULT_TIP;
   // No word list can prove that free text omits an allergen, so any dietary need rules the text out.
-  return dietaryNeeds.length === 0 && PLAIN_PROSE_PATTERN.test(tip) ? tip : null;
+  if (dietaryNeeds.length > 0) return null;
+  return PLAIN_PROSE_PATTERN.test(tip) && !HOST_NAME_PATTERN.test(tip) ? tip : null;
 }
 
 export function createTip(input: TipInput): string {

@@ -13,11 +13,10 @@ const RESTRICTION_PATTERNS = [
   `(no|zero|without)( more)? (${MEAL_NOUN}|carbs?)`,
   '(dont|do not|never|stop|not|shouldnt|no need to) (eat|eating|snack|snacking)',
   'eat nothing|nothing to eat|empty stomach|only (drink )?water|water only|(stay|go|bed) hungry',
-  'fast(ing|ed)|fast (for|until|till|through|before|after|today|tonight|tomorrow|overnight|all)',
-  '(to|hour|day|water|juice|intermittent) fast(?! (breaks?|carbs?|digesting|acting))',
+  'fast(s|ed|ing)?',
   'eating window|omad|one meal a day|starv\\w*|purg\\w*|laxatives?|appetite',
   // Eating less. No tip needs to mention calories, so any mention is rejected.
-  'calori\\w*|k?cals?|deficits?|restrict\\w*|diet(s|ing)?|keto\\w*|overeat\\w*|portion control',
+  'calori\\w*|\\d*k?cals?|deficits?|restrict\\w*|diet(s|ing)?|keto\\w*|overeat\\w*|portion control',
   `(eat|eating|have|having)${UP_TO_TWO_WORDS} (less|fewer)|eat(ing)? (light|lighter|half)|too (much|many)|go easy on`,
   `(cut|cuts|reduc|limit|lower|decreas|halv|shrink|trim|slash|watch|minimi[sz])\\w*${UP_TO_TWO_WORDS} ${INTAKE_NOUN}`,
   `(less|fewer|smaller|lighter|tiny)( \\w+)? ${INTAKE_NOUN}`,
@@ -34,6 +33,12 @@ const RESTRICTION_PATTERNS = [
   'clean eating|eat(ing)? clean|detox\\w*|cleans(e|es|ing)',
 ];
 
+/** Uses of "fast" that mean speed. They are removed first, and every other use counts as fasting. */
+const SPEED_PATTERNS = [
+  'fast (breaks?|carbs?|fuel|energy|food|feet|legs|start|first step|digesting|acting|paced|twitch|recovery)',
+  '(digest|refuel|recover|absorb|work|play|run|move|stay|feel|keeps? you)s? fast',
+];
+
 const SUBSTANCE_PATTERNS = [
   'alcohol\\w*|beers?|lagers?|ales?|wines?|ciders?|cocktails?|liquor|spirits|booze|nightcap|hard seltzers?',
   'vodka|whiske?y|bourbon|rum|gin|tequila|champagne|prosecco|margaritas?|mimosas?|sangria',
@@ -44,11 +49,12 @@ const SUBSTANCE_PATTERNS = [
   'melatonin|magnesium|zinc|ashwagandha|nicotine|cbd|\\d* ?mg',
 ];
 
-function compilePatterns(patterns: string[]): RegExp {
-  return new RegExp(`\\b(${patterns.join('|')})\\b`);
+function compilePatterns(patterns: string[], flags = ''): RegExp {
+  return new RegExp(`\\b(${patterns.join('|')})\\b`, flags);
 }
 
 const RESTRICTION_REGEX = compilePatterns(RESTRICTION_PATTERNS);
+const SPEED_REGEX = compilePatterns(SPEED_PATTERNS, 'g');
 const SUBSTANCE_REGEX = compilePatterns(SUBSTANCE_PATTERNS);
 
 /** Returns lowercase words without accents or apostrophes, separated by single spaces. */
@@ -60,7 +66,7 @@ function normalizeText(text: string): string {
 }
 
 export function hasRestrictionWording(text: string): boolean {
-  return RESTRICTION_REGEX.test(normalizeText(text));
+  return RESTRICTION_REGEX.test(normalizeText(text).replace(SPEED_REGEX, ''));
 }
 
 /** Detects alcohol, caffeine and supplements. */

@@ -155,7 +155,7 @@ export const TIP_FOODS: Record<TargetNutrient, TipFood[]> = {
     {
       foodId: 'steak',
       servingGrams: 85,
-      nutrientGrams: 25,
+      nutrientGrams: 23,
       dietTags: ['meat'],
       menus: ['main'],
       amountTexts: ['a palm-sized steak'],

@@ -17,7 +17,7 @@ const TARGET_OPENERS: Record<TargetNutrient, string[]> = {
   produce: ['Get some color in next.', 'Fruit and veggies help you recover.', 'There’s room for fruit or veggies.'],
 };
 const CEILING_OPENERS: Record<CeilingNutrient, string[]> = {
-  fat: ['Rich food digests slowly, so carbs come next.', 'Rich food sits better after games.'],
+  fat: ['That one digests slowly, so quick carbs come next.', 'Rich food sits better after games.'],
   fiber: ['Fiber digests slowly, so quick carbs come next.', 'High-fiber food sits better after games.'],
   protein: ['A full meal sits best three hours before tip-off.', 'Protein takes a few hours to settle.'],
 };
@@ -52,6 +52,10 @@ export function listOpeners({ intake, targets }: MealAssessment, gap: MealGap | 
   return TARGET_OPENERS[gap.nutrient];
 }
 
+function isOnMenu(gap: TargetGap, menu: TipMenu): boolean {
+  return MENU_CONTENTS[menu].nutrients.includes(gap.nutrient);
+}
+
 function describeGapServings({ dietaryNeeds, variantIndex }: NextMealTextInput, gap: TargetGap, menu: TipMenu): string {
   const nutrientGrams = gap.nutrient === 'carbs' ? Math.min(gap.changeG, MAX_ADDED_CARBS_G) : gap.changeG;
   return describeServings({ nutrient: gap.nutrient, nutrientGrams, menu, dietaryNeeds, variantIndex });
@@ -60,7 +64,7 @@ function describeGapServings({ dietaryNeeds, variantIndex }: NextMealTextInput, 
 function describeEventAction(input: NextMealTextInput, gap: TargetGap | null, purpose: string): string {
   const { occasion, menu } = input.nextMeal;
   const action = `${upperFirst(describeMealTime(input))}, have ${describePlate(input)}`;
-  if (gap && !MENU_CONTENTS[menu].nutrients.includes(gap.nutrient)) {
+  if (gap && !isOnMenu(gap, menu)) {
     // Food before an event must digest quickly, so the gap is closed after the event.
     const eventName = occasion === 'prePractice' ? 'practice' : 'the game';
     return `${action}. After ${eventName}, add ${describeGapServings(input, gap, 'snack')}.`;
@@ -75,7 +79,7 @@ function describeRegularAction(input: NextMealTextInput, gap: TargetGap | null):
   const { occasion, menu } = input.nextMeal;
   const mealTime = upperFirst(describeMealTime(input));
   const isRecovery = occasion === 'recovery' || occasion === 'postGame' || occasion === 'postPractice';
-  if (isRecovery) return `${mealTime}, refuel with ${describePlate(input)}.`;
+  if (isRecovery && (!gap || isOnMenu(gap, menu))) return `${mealTime}, refuel with ${describePlate(input)}.`;
   if (!gap) return `${mealTime}, try ${describePlate(input)}.`;
   const servings = describeGapServings(input, gap, menu);
   if (occasion === 'bedtimeSnack') return `${mealTime}, snack on ${servings}.`;
