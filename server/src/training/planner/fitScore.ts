@@ -1,0 +1,56 @@
+import { LEVELS, type SessionIntensity } from '@hoopfed/core';
+
+import type { LibraryDrill } from '../../../data/drills';
+import type { WeekContext } from './context';
+import { POSITION_PROFILES } from './positions';
+import { isOnCourt } from './weekRules';
+
+const FIT_SCORES = {
+  positionGroup: 3,
+  secondaryGroup: 1.5,
+  preferredTopic: 1,
+  levelSpecific: 2.5,
+  /** Replaces `levelSpecific` when the player's level is the highest of a foundation drill. */
+  nearlyOutgrown: 0.5,
+  usesLocation: 1.5,
+  ignoresHoop: -14,
+  usedLastWeek: -4,
+};
+
+/** Indexed by session intensity, then by drill intensity. */
+const INTENSITY_SCORES: Record<SessionIntensity, Record<SessionIntensity, number>> = {
+  light: { light: 1.5, moderate: 0, hard: 0 },
+  moderate: { light: 0, moderate: 1.5, hard: 0 },
+  hard: { light: 0, moderate: 2, hard: 3.5 },
+};
+
+function scorePosition({ position }: WeekContext, drill: LibraryDrill): number {
+  const { group, secondaryGroup, preferredTopics } = POSITION_PROFILES[position];
+  let score = preferredTopics.includes(drill.topic) ? FIT_SCORES.preferredTopic : 0;
+  if (drill.group === group) score += FIT_SCORES.positionGroup;
+  if (drill.group === secondaryGroup) score += FIT_SCORES.secondaryGroup;
+  return score;
+}
+
+function scoreLevel({ level }: WeekContext, { levels }: LibraryDrill): number {
+  if (levels.length === LEVELS.length) return 0;
+  return level !== 'pro' && levels.at(-1) === level ? FIT_SCORES.nearlyOutgrown : FIT_SCORES.levelSpecific;
+}
+
+function scoreLocation(context: WeekContext, { category, equipment, space }: LibraryDrill): number {
+  const isScoringDrill = category === 'shooting' || category === 'finishing';
+  if (context.setup.hasHoop && isScoringDrill && !equipment.includes('hoop')) return FIT_SCORES.ignoresHoop;
+  const usesLocation = isOnCourt(context) ? space !== 'small' : equipment.some((item) => item !== 'ball');
+  return usesLocation ? FIT_SCORES.usesLocation : 0;
+}
+
+/** Scores how well `drill` suits the player, the location and the session's intensity. Higher is better. */
+export function getFitScore(context: WeekContext, intensity: SessionIntensity, drill: LibraryDrill): number {
+  return (
+    scorePosition(context, drill) +
+    scoreLevel(context, drill) +
+    scoreLocation(context, drill) +
+    INTENSITY_SCORES[intensity][drill.intensity] +
+    (context.previousLibraryIds.has(drill.id) ? FIT_SCORES.usedLastWeek : 0)
+  );
+}

@@ -1,0 +1,211 @@
+import { DRILL_BLOCKS, drillCategorySchema, SESSION_INTENSITIES } from '@hoopfed/core';
+import { countBy, maxBy, minBy, partition, sortBy, sumBy } from 'es-toolkit';
+import { type RandomGenerator, unsafeUniformIntDistribution } from 'pure-rand';
+
+import { DRILL_TOPICS, findLibraryDrill, type LibraryDrill } from '../../../data/drills';
+import type { Candidate, WeekContext } from './context';
+import type { Prescription } from './dose';
+import { createDrillDraft, getBlock, isCompleted, isWorkingDrill, sumMinutes } from './drafts';
+import { getFitScore } from './fitScore';
+import { POSITION_PROFILES } from './positions';
+import { listSegments, LONG_SESSION_MINUTES, OPENER_TOPICS, type Segment } from './segments';
+import { getDrillIntensity, getLoadCapacity, isAllowedInSlot } from './sessionRules';
+import type { DrillDraft, SessionSlot } from './types';
+import { getPositionShare, MAX_WEEKLY_REPEATS } from './weekRules';
+
+/** Adjustments to the fit score that depend on the drills already chosen. */
+const SELECTION_SCORES = {
+  perUseThisWeek: -3,
+  /** Groups the focus drills around one topic, which becomes the session's theme. */
+  continuesTheme: 2.5,
+  perDrillOfSameTopic: -2,
+  restoresPositionShare: 4,
+  perMinuteOverBudget: -1,
+  maxRandomNoise: 1.5,
+};
+const MAX_THEME_DRILL_COUNT = 3;
+/** Above the rule's minimum, so that a session short of position drills does not break the week. */
+const TARGET_POSITION_SHARE = 0.55;
+/** A segment with less time left than this takes no further drill. */
+const MIN_DRILL_MINUTES = 4;
+const NOISE_RESOLUTION = 1000;
+const TOPIC_ORDER = Object.keys(DRILL_TOPICS);
+
+export interface SearchState {
+  random: RandomGenerator;
+  /** Zero-based. Later attempts add random noise and spread drills more evenly over the week. */
+  attemptIndex: number;
+}
+
+interface ScoredCandidate extends Candidate {
+  score: number;
+}
+
+interface SessionState {
+  context: WeekContext;
+  slot: SessionSlot;
+  drills: DrillDraft[];
+  /** The drills of the week's other sessions. */
+  otherDrills: DrillDraft[];
+}
+
+function scoreCandidates({ context, slot, otherDrills }: SessionState, search: SearchState): ScoredCandidate[] {
+  const useCounts = new Map(Object.entries(countBy(otherDrills, (drill) => drill.libraryId)));
+  const searchFactor = 1 + search.attemptIndex / 4;
+  const scoredCandidates: ScoredCandidate[] = [];
+  for (const { drill, prescriptions } of context.candidates.values()) {
+    const useCount = useCounts.get(drill.id) ?? 0;
+    if (!isAllowedInSlot(context, slot, drill) || (isWorkingDrill(drill) && useCount >= MAX_WEEKLY_REPEATS)) continue;
+    const noise = unsafeUniformIntDistribution(0, NOISE_RESOLUTION, search.random) / NOISE_RESOLUTION;
+    const adjustment = noise * SELECTION_SCORES.maxRandomNoise + useCount * SELECTION_SCORES.perUseThisWeek;
+    const score = getFitScore(context, slot.intensity, drill) + adjustment * searchFactor;
+    scoredCandidates.push({ drill, prescriptions, score });
+  }
+  return scoredCandidates;
+}
+
+/** Returns a predicate for the doses that can join `drills` within the slot's length, load and focus limits. */
+function createDoseFilter(
+  { context, slot }: SessionState,
+  drills: DrillDraft[],
+): (drill: LibraryDrill, prescription: Prescription) => boolean {
+  const isOffFocus = (drill: LibraryDrill | DrillDraft): boolean =>
+    isWorkingDrill(drill) && drill.category !== context.setup.focus;
+  const capacity = getLoadCapacity(context, slot, drills);
+  const totalMinutes = sumMinutes(drills);
+  const focusMinutes = sumMinutes(drills.filter((drill) => drill.category === context.setup.focus));
+  const offFocusMinutes = sumMinutes(drills.filter((drill) => isOffFocus(drill) && !isCompleted(drill)));
+  return (drill, { minutes, jumpCount }) => {
+    const unfilledMinutes = Math.max(0, slot.targetMinutes - totalMinutes - minutes);
+    return (
+      totalMinutes + minutes <= slot.maxMinutes &&
+      minutes <= capacity.minutesByIntensity[drill.intensity] &&
+      (jumpCount === 0 || jumpCount <= capacity.jumpCount) &&
+      (!isOffFocus(drill) || offFocusMinutes + minutes <= focusMinutes + unfilledMinutes)
+    );
+  };
+}
+
+/** Returns the preferred dose when another drill still fits after it, and otherwise the dose closest to the budget. */
+function choosePrescription(
+  options: Prescription[],
+  preferredSets: number,
+  budgetMinutes: number,
+): Prescription | undefined {
+  const preferred = options.findLast(({ sets }) => sets <= preferredSets);
+  if (preferred && budgetMinutes - preferred.minutes >= MIN_DRILL_MINUTES) return preferred;
+  return minBy(options, ({ minutes }) => Math.abs(minutes - budgetMinutes));
+}
+
+/** A long session adds a set to its skill drills, which keeps its drill count manageable. */
+function getPreferredSets(slot: SessionSlot, drill: LibraryDrill): number {
+  const hasExtraSet =
+    slot.targetMinutes >= LONG_SESSION_MINUTES && getBlock(drill) === 'skill' && drill.intensity !== 'hard';
+  return hasExtraSet ? drill.dose.sets + 1 : drill.dose.sets;
+}
+
+function scoreTopic({ setup }: WeekContext, drill: LibraryDrill, chosenDrills: LibraryDrill[]): number {
+  const sameTopicCount = sumBy(chosenDrills, (chosen) => Number(chosen.topic === drill.topic));
+  // Conditioning mixes its topics, because several drills of one kind overload the same tissue.
+  const canBeTheme =
+    drill.category === setup.focus && setup.focus !== 'conditioning' && drill.topic !== OPENER_TOPICS[setup.focus];
+  if (canBeTheme && sameTopicCount > 0 && sameTopicCount < MAX_THEME_DRILL_COUNT)
+    return SELECTION_SCORES.continuesTheme;
+  return sameTopicCount * SELECTION_SCORES.perDrillOfSameTopic;
+}
+
+function chooseDrill(state: SessionState, candidates: ScoredCandidate[], budgetMinutes: number): DrillDraft | null {
+  const { context, slot, drills, otherDrills } = state;
+  const chosenDrills = drills.flatMap((drill) => findLibraryDrill(drill.libraryId) ?? []);
+  const isDoseAllowed = createDoseFilter(state, drills);
+  const positionShare = Math.min(
+    getPositionShare(context, drills),
+    getPositionShare(context, [...otherDrills, ...drills]),
+  );
+  const neededGroup = positionShare < TARGET_POSITION_SHARE ? POSITION_PROFILES[context.position].group : null;
+
+  const options = candidates.flatMap(({ drill, prescriptions, score }) => {
+    if (chosenDrills.includes(drill)) return [];
+    const allowedDoses = prescriptions.filter((prescription) => isDoseAllowed(drill, prescription));
+    const prescription = choosePrescription(allowedDoses, getPreferredSets(slot, drill), budgetMinutes);
+    if (!prescription) return [];
+    const totalScore =
+      score +
+      scoreTopic(context, drill, chosenDrills) +
+      (drill.group === neededGroup ? SELECTION_SCORES.restoresPositionShare : 0) +
+      Math.max(0, prescription.minutes - budgetMinutes) * SELECTION_SCORES.perMinuteOverBudget;
+    return [{ drill, prescription, totalScore }];
+  });
+  const best = maxBy(options, (option) => option.totalScore);
+  return best ? createDrillDraft(best.drill, best.prescription, context.calendar[slot.dayIndex], drills.length) : null;
+}
+
+function fillSegment(state: SessionState, segment: Segment, candidates: ScoredCandidate[]): void {
+  const { slot, drills } = state;
+  const segmentDrills = drills.filter(({ libraryId }) => {
+    const drill = findLibraryDrill(libraryId);
+    return drill && segment.accepts(drill);
+  });
+  while (segmentDrills.length < (segment.maxDrillCount ?? Infinity)) {
+    const budgetMinutes = Math.min(
+      segment.minutes - sumMinutes(segmentDrills),
+      slot.targetMinutes - sumMinutes(drills),
+    );
+    if (budgetMinutes <= 0 || budgetMinutes < Math.min(segment.minutes, MIN_DRILL_MINUTES)) return;
+    const segmentCandidates = candidates.filter(({ drill }) => segment.accepts(drill));
+    const drill = chooseDrill(state, segmentCandidates, budgetMinutes);
+    if (!drill) return;
+    drills.push(drill);
+    segmentDrills.push(drill);
+  }
+}
+
+/** Adds sets to working drills, those of the focus first, while that brings the session closer to its target. */
+function extendToTarget(state: SessionState): void {
+  const { context, slot, drills } = state;
+  const pendingDrills = drills.filter((drill) => isWorkingDrill(drill) && !isCompleted(drill));
+  for (const draft of partition(pendingDrills, (drill) => drill.category === context.setup.focus).flat()) {
+    const missingMinutes = slot.targetMinutes - sumMinutes(drills);
+    if (missingMinutes <= 0) return;
+    const candidate = context.candidates.get(draft.libraryId);
+    const isDoseAllowed = createDoseFilter(
+      state,
+      drills.filter((drill) => drill !== draft),
+    );
+    const longerDose = candidate?.prescriptions.findLast(
+      (dose) =>
+        dose.minutes > draft.minutes &&
+        dose.minutes <= draft.minutes + missingMinutes &&
+        isDoseAllowed(candidate.drill, dose),
+    );
+    if (longerDose) drills[drills.indexOf(draft)] = { ...draft, ...longerDose };
+  }
+}
+
+/** Sorts one session's drills into running order and renumbers `order`. */
+export function orderDrills({ setup }: WeekContext, drills: DrillDraft[]): DrillDraft[] {
+  const entries = drills.map((drill) => ({
+    drill,
+    blockRank: DRILL_BLOCKS.indexOf(drill.block),
+    categoryRank: drill.category === setup.focus ? -1 : drillCategorySchema.options.indexOf(drill.category),
+    topicRank: TOPIC_ORDER.indexOf(findLibraryDrill(drill.libraryId)?.topic ?? ''),
+    intensityRank: SESSION_INTENSITIES.indexOf(getDrillIntensity(drill)),
+  }));
+  const sortedEntries = sortBy(entries, ['blockRank', 'categoryRank', 'topicRank', 'intensityRank']);
+  return sortedEntries.map(({ drill }, order) => ({ ...drill, order }));
+}
+
+/** Fills `slot` greedily by score and returns all its drills. Those of `weekDrills` on the slot's day are kept. */
+export function buildSession(
+  context: WeekContext,
+  slot: SessionSlot,
+  weekDrills: readonly DrillDraft[],
+  search: SearchState,
+): DrillDraft[] {
+  const [drills, otherDrills] = partition(weekDrills, (drill) => drill.dayIndex === slot.dayIndex);
+  const state = { context, slot, drills, otherDrills };
+  const candidates = scoreCandidates(state, search);
+  for (const segment of listSegments(context, slot, otherDrills)) fillSegment(state, segment, candidates);
+  extendToTarget(state);
+  return orderDrills(context, drills);
+}

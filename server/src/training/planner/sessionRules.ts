@@ -1,0 +1,98 @@
+import { DRILL_BLOCKS, type Level, type SessionIntensity } from '@hoopfed/core';
+import { sumBy } from 'es-toolkit';
+
+import { findLibraryDrill, type LibraryDrill } from '../../../data/drills';
+import { isGameDay } from './calendar';
+import type { WeekContext } from './context';
+import { MAX_DRILL_MINUTES } from './dose';
+import { getBlock, isCompleted, isWorkingDrill, sumMinutes } from './drafts';
+import type { DrillDraft, RuleName, RuleViolation, SessionSlot } from './types';
+
+export const MIN_FOCUS_SHARE = 0.5;
+/** The share of a light session that moderate skill drills may take. */
+const LIGHT_SESSION_MODERATE_SHARE = 0.25;
+const MAX_HARD_MINUTES: Record<Level, number> = { rec: 20, high_school: 24, college: 28, semi_pro: 30, pro: 32 };
+
+/** The load that a session can still take. A negative value is an excess. */
+export interface LoadCapacity {
+  minutesByIntensity: Record<SessionIntensity, number>;
+  jumpCount: number;
+}
+
+export function getLoadCapacity(context: WeekContext, slot: SessionSlot, drills: readonly DrillDraft[]): LoadCapacity {
+  const minutesByIntensity = {
+    light: Infinity,
+    moderate: slot.intensity === 'light' ? slot.targetMinutes * LIGHT_SESSION_MODERATE_SHARE : Infinity,
+    hard: MAX_HARD_MINUTES[context.level],
+  };
+  for (const drill of drills) minutesByIntensity[getDrillIntensity(drill)] -= drill.minutes;
+  return { minutesByIntensity, jumpCount: context.jumpLimit - sumBy(drills, (drill) => drill.jumpCount) };
+}
+
+export function getDrillIntensity(drill: DrillDraft): SessionIntensity {
+  return findLibraryDrill(drill.libraryId)?.intensity ?? 'light';
+}
+
+export function isAllowedInSlot(context: WeekContext, slot: SessionSlot, drill: LibraryDrill): boolean {
+  const block = getBlock(drill);
+  if (slot.intensity === 'hard') return true;
+  if (drill.intensity === 'hard') return false;
+  if (slot.intensity === 'moderate') return block !== 'conditioning' || context.setup.focus === 'conditioning';
+  if (isGameDay(context.calendar[slot.dayIndex])) return drill.intensity === 'light' && block !== 'strength';
+  return drill.intensity === 'light' || block === 'skill';
+}
+
+/**
+ * Returns the share of minutes that match `isMatch`, or 1 for no drills. Completed drills that do not match are
+ * ignored, because a rebuild keeps them even when they were chosen for a different setup.
+ */
+export function getMinuteShare(drills: readonly DrillDraft[], isMatch: (drill: DrillDraft) => boolean): number {
+  const matchingMinutes = sumMinutes(drills.filter(isMatch));
+  const otherMinutes = sumMinutes(drills.filter((drill) => !isMatch(drill) && !isCompleted(drill)));
+  return otherMinutes === 0 ? 1 : matchingMinutes / (matchingMinutes + otherMinutes);
+}
+
+function hasValidStructure(drills: readonly DrillDraft[]): boolean {
+  const blockIndexes = drills.map((drill) => DRILL_BLOCKS.indexOf(drill.block));
+  return (
+    drills.at(0)?.block === 'warmup' &&
+    drills.at(-1)?.block === 'cooldown' &&
+    drills.some(isWorkingDrill) &&
+    blockIndexes.every((blockIndex, index) => index === 0 || blockIndex >= blockIndexes[index - 1])
+  );
+}
+
+/** Returns the names of the checks that failed. */
+export function listFailedRules(checks: [rule: RuleName, isSatisfied: boolean][]): RuleName[] {
+  return checks.filter(([, isSatisfied]) => !isSatisfied).map(([rule]) => rule);
+}
+
+/** `drills` are those of one session, in running order. Completed drills cannot violate a per-drill rule. */
+export function findSessionViolations(context: WeekContext, slot: SessionSlot, drills: DrillDraft[]): RuleViolation[] {
+  const { dayIndex } = slot;
+  const totalMinutes = sumMinutes(drills);
+  const focusShare = getMinuteShare(drills.filter(isWorkingDrill), (drill) => drill.category === context.setup.focus);
+  const violations: RuleViolation[] = listFailedRules([
+    ['structure', hasValidStructure(drills)],
+    ['session_length', totalMinutes >= slot.minMinutes && totalMinutes <= slot.maxMinutes],
+    ['focus_share', focusShare >= MIN_FOCUS_SHARE],
+    ['conditioning', slot.intensity !== 'hard' || drills.some((drill) => drill.block === 'conditioning')],
+  ]).map((rule) => ({ rule, dayIndex }));
+
+  const capacity = getLoadCapacity(context, slot, drills);
+  for (const { libraryId, minutes, jumpCount } of drills.filter((drill) => !isCompleted(drill))) {
+    const drill = context.candidates.get(libraryId)?.drill;
+    if (!drill) {
+      violations.push({ rule: 'ineligible_drill', dayIndex, libraryId });
+      continue;
+    }
+    const failedRules = listFailedRules([
+      ['drill_length', minutes <= MAX_DRILL_MINUTES],
+      ['duplicate_drill', drills.filter((other) => other.libraryId === libraryId).length === 1],
+      ['intensity', isAllowedInSlot(context, slot, drill) && capacity.minutesByIntensity[drill.intensity] >= 0],
+      ['jump_limit', jumpCount === 0 || capacity.jumpCount >= 0],
+    ]);
+    violations.push(...failedRules.map((rule) => ({ rule, dayIndex, libraryId })));
+  }
+  return violations;
+}
