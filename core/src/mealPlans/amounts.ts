@@ -61,7 +61,7 @@ function formatMass(grams: number, units: Units): string {
 }
 
 function formatMetricVolume(ml: number): string {
-  return ml < 1000 ? `${Math.round(ml)} ml` : `${round(ml / 1000, 2)} L`;
+  return ml < 1000 ? `${Math.round(ml)} ml` : `${round(ml / 1000, 1)} L`;
 }
 
 /** Formats a kitchen amount without the ingredient's name: "450 g", "1½ cups", "2 cloves", "3". */

@@ -225,7 +225,7 @@ export const COOKED_MAINS: RecipeDefinition[] = [
     steps: [
       'Brown the chicken in the oil in a pot, then add the chopped onion, carrots and garlic.',
       'Add the oregano, salt and a big bowlful of water per serving. Simmer for 18 minutes.',
-      'Lift out and shred the chicken. Cook the {eggNoodles} and peas in the broth, then return the chicken.',
+      'Lift out the chicken and pull it apart. Cook the {eggNoodles} and peas in the broth, then return the chicken.',
     ],
   },
   {

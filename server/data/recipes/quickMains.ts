@@ -290,7 +290,7 @@ export const QUICK_MAINS: RecipeDefinition[] = [
     ingredients: { rice: 200, cookedChicken: 200, salsa: 220, corn: 160, cumin: 1, oil: 1 },
     steps: [
       'Boil the rice for 11 minutes and drain.',
-      'Shred the chicken and simmer it with the salsa, corn, cumin and oil for 5 minutes.',
+      'Tear up the chicken and simmer it with the salsa, corn, cumin and oil for 5 minutes.',
       'Spoon over the rice.',
     ],
   },

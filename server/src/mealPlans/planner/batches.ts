@@ -3,7 +3,7 @@ import { groupBy, partition } from 'es-toolkit';
 
 import type { Dish } from './catalog';
 import { getIngredient, type IngredientAmount, mergeAmounts } from './ingredients';
-import { hasTimeToCook } from './mealRules';
+import { getPrepSession, hasTimeToCook, isWeekend, SESSION_DAY_INDEXES } from './mealRules';
 import type { WeekMeal } from './plate';
 
 /** One dish cooked once, for one or more meals. */
@@ -16,8 +16,6 @@ export interface Batch {
   session: PrepSession | null;
 }
 
-/** Day index -1 is the Sunday before the week, which is also the shopping day. */
-const SESSION_DAY_INDEXES: Record<PrepSession, number> = { sunday: -1, wednesday: 2 };
 const DEFAULT_FRIDGE_DAYS = 3;
 
 function getFridgeDays({ amounts }: Dish): number {
@@ -35,11 +33,11 @@ function canStoreUntilMeal(meal: WeekMeal, cookDayIndex: number): boolean {
 function scheduleBatch(meals: WeekMeal[]): Pick<Batch, 'cookDayIndex' | 'session'> {
   const [{ time, plate }] = meals;
   const { makeAhead } = plate.dish.definition;
-  const session = time.day <= SESSION_DAY_INDEXES.wednesday ? 'sunday' : 'wednesday';
+  const session = getPrepSession(time);
   const sessionDayIndex = SESSION_DAY_INDEXES[session];
   const storableMealCount = makeAhead ? meals.filter((meal) => canStoreUntilMeal(meal, sessionDayIndex)).length : 0;
   const requiresPrep = storableMealCount > 0 && !hasTimeToCook(plate.dish, time);
-  const benefitsFromPrep = storableMealCount > 1 && time.slot !== 'dinner';
+  const benefitsFromPrep = storableMealCount > 1 && time.slot !== 'dinner' && !isWeekend(time);
   if (requiresPrep || benefitsFromPrep) return { cookDayIndex: sessionDayIndex, session };
   return { cookDayIndex: makeAhead === 'overnight' ? time.day - 1 : time.day, session: null };
 }

@@ -1,7 +1,7 @@
 import { KCAL_PER_GRAM, type MealPlanDay, type MealSlot } from '@hoopfed/core';
 import { sumBy } from 'es-toolkit';
 
-import { addNutrients, type WeekMeal } from './plate';
+import { addNutrients, type Plate, type WeekMeal } from './plate';
 import { HOUR_MINUTES, type MealTime } from './timetable';
 
 export interface DayPenalty {
@@ -19,6 +19,8 @@ const PROTEIN_G_PER_KG_BOUNDS = { min: 1.46, max: 2.14 };
 const MEAL_PROTEIN_G_PER_KG = 0.3;
 const RECOVERY_CARBS_G_PER_KG = 1;
 const PRE_GAME_FIBER_G_PER_KG_PER_HOUR = 0.045;
+const MAX_SIDE_ENERGY_RATIO = 0.28;
+const MIN_FAT_ENERGY_RATIO = 0.2;
 const MAX_SUGAR_ENERGY_RATIO = 0.22;
 const MAX_FIBER_G_PER_KCAL = 0.018;
 
@@ -33,7 +35,10 @@ const WEIGHTS = {
   recovery: 30,
   preGameFiber: 4,
   side: 0.25,
-  repeatedSide: 1,
+  sideEnergy: 6,
+  lowFat: 20,
+  repeatedKind: 1,
+  repeatedSide: 1.3,
   repeatedSnack: 12,
   sugar: 10,
   fiber: 8,
@@ -68,7 +73,11 @@ function getMealPenalty({ time, plate }: WeekMeal, targetKcal: number, weightKg:
   const { kcal, proteinG, carbsG, fiberG } = plate.nutrients;
   const proteinShortfall = getShortfall(proteinG, MEAL_PROTEIN_G_PER_KG * weightKg);
   let penalty = WEIGHTS.mealSize * (kcal / targetKcal - 1) ** 2 + WEIGHTS.side * plate.sides.length;
-  if (time.slot !== 'snack') penalty += WEIGHTS.mealProtein * proteinShortfall;
+  if (time.slot !== 'snack') {
+    const sideEnergyRatio = 1 - plate.serving.nutrients.kcal / kcal;
+    penalty +=
+      WEIGHTS.mealProtein * proteinShortfall + WEIGHTS.sideEnergy * getExcess(sideEnergyRatio, MAX_SIDE_ENERGY_RATIO);
+  }
   if (time.isRecovery)
     penalty += WEIGHTS.recovery * (proteinShortfall + getShortfall(carbsG, RECOVERY_CARBS_G_PER_KG * weightKg));
   if (time.minutesUntilGame !== null) {
@@ -78,15 +87,13 @@ function getMealPenalty({ time, plate }: WeekMeal, targetKcal: number, weightKg:
   return penalty;
 }
 
-function getRepetitionPenalty(meals: readonly WeekMeal[]): number {
-  const seenDefinitions: object[] = [];
+function getSimilarityPenalty(first: Plate, second: Plate): number {
   let penalty = 0;
-  for (const { plate } of meals) {
-    if (seenDefinitions.includes(plate.dish.definition)) penalty += WEIGHTS.repeatedSnack;
-    seenDefinitions.push(plate.dish.definition);
-    for (const side of plate.sides) {
-      if (seenDefinitions.includes(side.definition)) penalty += WEIGHTS.repeatedSide * side.serving.scale;
-      seenDefinitions.push(side.definition);
+  if (first.dish.definition === second.dish.definition) penalty += WEIGHTS.repeatedSnack;
+  if (first.dish.definition.kind === second.dish.definition.kind) penalty += WEIGHTS.repeatedKind;
+  for (const firstSide of first.sides) {
+    for (const secondSide of second.sides) {
+      if (firstSide.definition === secondSide.definition) penalty += WEIGHTS.repeatedSide;
     }
   }
   return penalty;
@@ -105,6 +112,9 @@ export function getDayPenalty({ meals, targets, mealKcal }: DayMeals, weightKg: 
   meals.forEach((meal, index) => {
     addNutrients(totals, meal.plate.nutrients);
     mealPenalty += getMealPenalty(meal, mealKcal[index], weightKg);
+    for (let earlierIndex = 0; earlierIndex < index; earlierIndex++) {
+      mealPenalty += getSimilarityPenalty(meals[earlierIndex].plate, meal.plate);
+    }
   });
   const carbsRatio = totals.carbsG / targets.carbsG;
   const kcalRatio = totals.kcal / targets.kcal;
@@ -115,7 +125,7 @@ export function getDayPenalty({ meals, targets, mealKcal }: DayMeals, weightKg: 
       getBoundsDistance(totals.proteinG / weightKg, PROTEIN_G_PER_KG_BOUNDS),
     preference:
       mealPenalty +
-      getRepetitionPenalty(meals) +
+      WEIGHTS.lowFat * getShortfall(totals.fatG * KCAL_PER_GRAM.fat, MIN_FAT_ENERGY_RATIO * totals.kcal) +
       WEIGHTS.targetDeviation * ((carbsRatio - 1) ** 2 + (kcalRatio - 1) ** 2) +
       WEIGHTS.proteinDeviation * (totals.proteinG / targets.proteinG - 1) ** 2 +
       WEIGHTS.sugar * getExcess(totals.sugarG * KCAL_PER_GRAM.carbs, MAX_SUGAR_ENERGY_RATIO * targets.kcal) +

@@ -11,7 +11,7 @@ import { compact, sortBy, union } from 'es-toolkit';
 import type { FoodTable } from '../../foods/foodTable';
 import { buildMealPlan, type MealPlanResult } from './buildMealPlan';
 import { buildCatalog, type Dish, type SideOption } from './catalog';
-import { canServeSide, fitsSlotAndEffort, hasTimeToCook, listMealsWithDish } from './mealRules';
+import { canServeSide, fitsSlotAndEffort, hasTimeToCook } from './mealRules';
 import { buildPlate, listPlateFoods, type Plate, type WeekMeal } from './plate';
 import { restoreMeals } from './restoreMeals';
 import { listRequiredAmounts } from './shoppingList';
@@ -48,6 +48,10 @@ function getMeal(meals: WeekMeal[], mealId: string): WeekMeal {
   return meal;
 }
 
+function getListedKeys(meals: WeekMeal[]): Set<string> {
+  return new Set(listRequiredAmounts(meals).map(({ key }) => key));
+}
+
 function listSideCombinations(sides: SideOption[]): SideOption[][] {
   const listChoices = (category: SideOption['definition']['category']): SideOption[][] => [
     [],
@@ -71,7 +75,7 @@ function findBestPlate(state: WeekState, meal: WeekMeal, plates: Plate[]): Rated
   return best;
 }
 
-/** Returns the best plate of each dish that could replace the meal, best first. */
+/** Returns the best plate of each dish that could replace the meal, best first. Sides add no shopping items. */
 function rateReplacements({ plan, mealId, dietaryNeeds, foodTable }: MealSwapRequest, meals: WeekMeal[]): RatedPlate[] {
   const goals = { ...plan, dietary: union(plan.dietary, dietaryNeeds) };
   const catalog = buildCatalog(goals, foodTable);
@@ -80,15 +84,16 @@ function rateReplacements({ plan, mealId, dietaryNeeds, foodTable }: MealSwapReq
   const { time, plate: currentPlate } = meal;
   const maxKcalChange = MAX_KCAL_CHANGE_RATIO * plan.days[time.day].targets.kcal;
 
-  const canJoinBatch = (dish: Dish): boolean =>
-    dish.definition.makeAhead === 'reheat' && listMealsWithDish(meals, dish).length > 0;
+  const listedKeys = getListedKeys(meals);
+  const listedSides = catalog.sides.filter((side) => side.amounts.every(({ key }) => listedKeys.has(key)));
+
   const ratedPlates = catalog.dishes
     .filter(
       (dish) => dish.definition !== currentPlate.dish.definition && fitsSlotAndEffort(dish, time, plan.cookEffort),
     )
-    .filter((dish) => hasTimeToCook(dish, time) || canJoinBatch(dish))
+    .filter((dish) => hasTimeToCook(dish, time))
     .map((dish) => {
-      const plates = listSideCombinations(catalog.sides.filter((side) => canServeSide(side, dish, time)))
+      const plates = listSideCombinations(listedSides.filter((side) => canServeSide(side, dish, time)))
         .flatMap((sides) => dish.servings.map((serving) => buildPlate(dish, serving, sides)))
         .filter((plate) => Math.abs(plate.nutrients.kcal - currentPlate.nutrients.kcal) <= maxKcalChange);
       return findBestPlate(state, meal, plates);
@@ -100,7 +105,7 @@ function rateReplacements({ plan, mealId, dietaryNeeds, foodTable }: MealSwapReq
 export function listMealSwaps(request: MealSwapRequest): MealSwap[] {
   const meals = restoreMeals(request.plan, request.foodTable);
   const { time } = getMeal(meals, request.mealId);
-  const listedKeys = new Set(listRequiredAmounts(meals).map(({ key }) => key));
+  const listedKeys = getListedKeys(meals);
   const ratedPlates = rateReplacements(request, meals);
   const maxViolation = Math.max(MAX_SWAP_VIOLATION, Math.min(...ratedPlates.map(({ violation }) => violation)));
   return ratedPlates

@@ -2,7 +2,7 @@ import type { CookEffort } from '@hoopfed/core';
 import { groupBy } from 'es-toolkit';
 
 import type { Dish } from './catalog';
-import { fitsSlotAndEffort, hasTimeToCook } from './mealRules';
+import { fitsSlotAndEffort, hasTimeToCook, isWeekend } from './mealRules';
 import type { MealTime } from './timetable';
 
 /** Meals that always share one dish. */
@@ -13,18 +13,31 @@ export interface MealGroup {
 
 /** The ids of meals that come from one batch, so that no weekday lunch needs cooking. */
 const BATCH_MEAL_IDS = [
+  ['0-breakfast', '2-breakfast'],
   ['0-lunch', '2-lunch'],
   ['0-dinner', '1-lunch'],
   ['3-lunch', '4-dinner'],
   ['3-dinner', '4-lunch'],
+  ['5-lunch', '6-dinner'],
 ];
+
+function canFillGroup(dish: Dish, times: MealTime[], cookEffort: CookEffort): boolean {
+  const [firstTime] = times;
+  const isBatch = times.length > 1;
+  if (isBatch && !dish.definition.makeAhead) return false;
+  // To keep the prep sessions short, they take no weekend batch, and a slow breakfast only at the highest effort.
+  const canUsePrepSession =
+    isBatch && !isWeekend(firstTime) && (firstTime.slot !== 'breakfast' || cookEffort === 'loves_cooking');
+  return (
+    times.every((time) => fitsSlotAndEffort(dish, time, cookEffort)) &&
+    (canUsePrepSession || hasTimeToCook(dish, firstTime))
+  );
+}
 
 export function buildMealGroups(weekTimes: MealTime[], dishes: Dish[], cookEffort: CookEffort): MealGroup[] {
   const timesByGroupId = groupBy(weekTimes, ({ id }) => BATCH_MEAL_IDS.find((ids) => ids.includes(id))?.[0] ?? id);
   return Object.values(timesByGroupId).map((times) => ({
     times,
-    candidates: dishes
-      .filter((dish) => times.every((time) => fitsSlotAndEffort(dish, time, cookEffort)))
-      .filter((dish) => (times.length > 1 ? dish.definition.makeAhead !== undefined : hasTimeToCook(dish, times[0]))),
+    candidates: dishes.filter((dish) => canFillGroup(dish, times, cookEffort)),
   }));
 }

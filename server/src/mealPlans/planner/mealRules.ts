@@ -1,4 +1,11 @@
-import { type CookEffort, type DietaryNeed, KCAL_PER_GRAM, meetsDietaryNeeds, type Nutrients } from '@hoopfed/core';
+import {
+  type CookEffort,
+  type DietaryNeed,
+  KCAL_PER_GRAM,
+  meetsDietaryNeeds,
+  type Nutrients,
+  type PrepSession,
+} from '@hoopfed/core';
 
 import type { Dish, SideOption } from './catalog';
 import type { WeekMeal } from './plate';
@@ -11,9 +18,11 @@ const MAX_RECIPE_MINUTES: Record<CookEffort, number> = {
   loves_cooking: Infinity,
 };
 const MAX_MAIN_DISH_REPEATS = 3;
+/** Day index -1 is the Sunday before the week, which is also the shopping day. */
+export const SESSION_DAY_INDEXES: Record<PrepSession, number> = { sunday: -1, wednesday: 2 };
 const SATURDAY_INDEX = 5;
 const DAY_MINUTES = 24 * HOUR_MINUTES;
-const LATE_DINNER_MINUTE = 19.5 * HOUR_MINUTES;
+const LATE_DINNER_MINUTE = 19 * HOUR_MINUTES;
 const KOSHER_WAIT_MINUTES = 6 * HOUR_MINUTES;
 const MAX_PRE_GAME_FAT_ENERGY_RATIO = 0.2;
 const FINAL_PRE_GAME_LIMIT = { minutes: 2 * HOUR_MINUTES, fatG: 10 };
@@ -22,11 +31,20 @@ export function fitsSlotAndEffort({ definition }: Dish, time: MealTime, cookEffo
   return definition.slots.includes(time.slot) && definition.minutes <= MAX_RECIPE_MINUTES[cookEffort];
 }
 
+/** Returns the last prep session before the meal. Sessions take place after dinner. */
+export function getPrepSession({ day }: MealTime): PrepSession {
+  return day <= SESSION_DAY_INDEXES.wednesday ? 'sunday' : 'wednesday';
+}
+
+export function isWeekend({ day }: MealTime): boolean {
+  return day >= SATURDAY_INDEX;
+}
+
 /** Weekday daytime meals, late dinners and meals around a game only leave time for a quick recipe. */
 export function hasTimeToCook({ definition }: Dish, time: MealTime): boolean {
   if (definition.minutes <= QUICK_RECIPE_MINUTES) return true;
   if (time.isRecovery || time.minutesUntilGame !== null || time.minuteOfDay >= LATE_DINNER_MINUTE) return false;
-  return time.slot === 'dinner' || time.day >= SATURDAY_INDEX;
+  return time.slot === 'dinner' || isWeekend(time);
 }
 
 /** A side must suit the dish and slot, and its main ingredient must not already be in the dish. */
@@ -67,11 +85,18 @@ export function listMealsWithDish(weekMeals: readonly WeekMeal[], dish: Dish): W
   return weekMeals.filter((meal) => meal.plate.dish.definition === dish.definition);
 }
 
-/** Meals of a make-ahead dish share one serving size, so that a batch divides evenly. */
+/** A batch divides into equal servings and does not outlast the next prep session. */
+function canShareBatch(first: WeekMeal, second: WeekMeal): boolean {
+  return (
+    first.plate.serving.scale === second.plate.serving.scale &&
+    getPrepSession(first.time) === getPrepSession(second.time)
+  );
+}
+
 function meetsRepeatRules(meal: WeekMeal, weekMeals: readonly WeekMeal[]): boolean {
-  const { dish, serving } = meal.plate;
+  const { dish } = meal.plate;
   const dishMeals = listMealsWithDish(weekMeals, dish);
-  if (dish.definition.makeAhead && dishMeals.some((other) => other.plate.serving.scale !== serving.scale)) return false;
+  if (dish.definition.makeAhead && !dishMeals.every((other) => canShareBatch(meal, other))) return false;
   if (dishMeals.every((other) => other.time.slot === 'snack')) return true;
   return (
     dishMeals.length <= MAX_MAIN_DISH_REPEATS &&

@@ -22,9 +22,15 @@ export interface MealWeekRequest {
   seed: number;
 }
 
-/** In penalty points per US dollar. The search repeats with each higher weight while the week is over budget. */
+/** In penalty points per US dollar. */
 const BASE_COST_WEIGHT = 0.15;
-const OVER_BUDGET_COST_WEIGHTS = [0.8, 2.5];
+/** While the week is over budget, the search repeats with each stage that could close the gap. */
+const SAVING_STAGES = [
+  { costWeight: 0.8, maxCostToBudgetRatio: 1.2 },
+  { costWeight: 3, maxCostToBudgetRatio: Infinity },
+];
+/** A random penalty per dish, up to this value, makes each seed favor different dishes. */
+const MAX_DISH_BIAS = 2;
 const CHEAPEST_WEEK_NOTE = 'It’s the cheapest full week we found, and your portions stay full size.';
 
 export function planMealWeek({
@@ -52,12 +58,15 @@ export function planMealWeek({
   const { dishes, sides } = buildCatalog(setup, foodTable);
   const weekTimes = days.flatMap((day, dayIndex) => buildTimetable(day, dayIndex, timeZone));
   const groups = buildMealGroups(weekTimes, dishes, setup.cookEffort);
-  const space: SearchSpace = { goals: header, groups, sides, random: createRandom(seed) };
+  const random = createRandom(seed);
+  const dishBiases = new Map(dishes.map((dish) => [dish, MAX_DISH_BIAS * random.nextFraction()]));
+  const space: SearchSpace = { goals: header, groups, sides, dishBiases, random };
 
   let meals = optimizeMeals(buildInitialMeals(space), space, BASE_COST_WEIGHT);
   let cheapestResult = buildMealPlan(header, meals);
-  for (const costWeight of OVER_BUDGET_COST_WEIGHTS) {
-    if (!cheapestResult.plan.isOverBudget) break;
+  for (const { costWeight, maxCostToBudgetRatio } of SAVING_STAGES) {
+    const { isOverBudget, estCost } = cheapestResult.plan;
+    if (!isOverBudget || estCost / setup.budget > maxCostToBudgetRatio) continue;
     meals = optimizeMeals(meals, space, costWeight);
     const result = buildMealPlan(header, meals);
     if (result.plan.estCost < cheapestResult.plan.estCost) cheapestResult = result;

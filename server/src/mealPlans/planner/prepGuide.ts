@@ -1,27 +1,35 @@
-import { PREP_SESSIONS, type PrepSession, type PrepStep } from '@hoopfed/core';
-import { compact, sortBy, uniq } from 'es-toolkit';
+import { PREP_SESSIONS, type PrepSession, type PrepStep, type RecipeIngredient, WEEKDAY_NAMES } from '@hoopfed/core';
+import { sortBy } from 'es-toolkit';
 
 import { type Batch, listAmountsToFreeze, listBatchAmounts } from './batches';
-import { buildRecipeIngredient } from './ingredients';
-import { describePacking, describeThawing } from './storageNotes';
+import { buildRecipeIngredient, mergeAmounts } from './ingredients';
+import { describePacking } from './storageNotes';
 
 type PrepStepContent = Omit<PrepStep, 'id' | 'planId' | 'order'>;
 
 const PACKING_MINUTES = 5;
 
+/** Lists one bag per ingredient and cook day. */
+function listFreezerBags(batches: Batch[]): RecipeIngredient[] {
+  return WEEKDAY_NAMES.flatMap((weekdayName, dayIndex) => {
+    const dayBatches = batches.filter((batch) => batch.cookDayIndex === dayIndex);
+    return mergeAmounts(dayBatches.flatMap(listAmountsToFreeze))
+      .map(buildRecipeIngredient)
+      .map((ingredient) => ({ ...ingredient, name: `${ingredient.name} for ${weekdayName}` }));
+  });
+}
+
 function buildFreezingSteps(batches: Batch[]): PrepStepContent[] {
-  const orderedBatches = sortBy(batches, ['cookDayIndex']);
-  const amounts = orderedBatches.flatMap(listAmountsToFreeze);
-  if (amounts.length === 0) return [];
-  const thawingSentences = uniq(compact(orderedBatches.map(describeThawing)));
+  const ingredients = listFreezerBags(batches);
+  if (ingredients.length === 0) return [];
   return [
     {
       session: 'sunday',
       title: 'Freeze what you’ll use later',
-      text: ['These won’t keep in the fridge, so freeze each amount in its own bag.', ...thawingSentences].join(' '),
+      text: 'These won’t keep in the fridge. Freeze each in its own bag, marked with its day, and move it to the fridge the day before.',
       minutes: PACKING_MINUTES,
       mealId: null,
-      ingredients: amounts.map(buildRecipeIngredient),
+      ingredients,
     },
   ];
 }

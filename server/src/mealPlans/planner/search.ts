@@ -12,6 +12,7 @@ export interface SearchSpace {
   goals: WeekGoals;
   groups: MealGroup[];
   sides: SideOption[];
+  dishBiases: ReadonlyMap<Dish, number>;
   random: Random;
 }
 
@@ -28,11 +29,6 @@ interface MealChoices {
   candidates: Dish[];
 }
 
-const MAIN_SCHEDULE: AnnealingSchedule = {
-  iterationCount: 14_000,
-  temperature: [2.2, 0.15],
-  violationWeight: [10, 300],
-};
 const REPAIR_SCHEDULE: AnnealingSchedule = {
   iterationCount: 1200,
   temperature: [2, 0.2],
@@ -41,6 +37,16 @@ const REPAIR_SCHEDULE: AnnealingSchedule = {
 const MAX_REPAIR_ROUNDS = 4;
 const MOVE_PROBABILITIES = { dish: 0.55, scale: 0.15 };
 const SIDE_REMOVAL_PROBABILITY = 0.2;
+
+/** A higher `costWeight` steepens the penalty, so the temperature and the violation weight scale with it. */
+function buildMainSchedule(costWeight: number): AnnealingSchedule {
+  const scale = Math.sqrt(1 + costWeight);
+  return {
+    iterationCount: 10_000,
+    temperature: [2.1 * scale, 0.15 * scale],
+    violationWeight: [9 * scale, 260 * scale],
+  };
+}
 
 function findClosestServing({ servings }: Dish, kcal: number): Serving {
   return minBy(servings, (serving) => Math.abs(serving.nutrients.kcal - kcal)) ?? servings[0];
@@ -139,13 +145,13 @@ function annealMeals(
 
 /** Improves `initialMeals` by simulated annealing, then repairs any day that is outside its nutrition bounds. */
 export function optimizeMeals(initialMeals: WeekMeal[], space: SearchSpace, costWeight: number): WeekMeal[] {
-  const state = new WeekState(initialMeals, space.goals, costWeight);
+  const state = new WeekState(initialMeals, space.goals, { costWeight, dishBiases: space.dishBiases });
   const mealChoices = space.groups.flatMap(({ times, candidates }) => {
     const groupMeals = state.meals.filter((meal) => times.includes(meal.time));
     return groupMeals.map((meal) => ({ meal, groupMeals, candidates }));
   });
 
-  annealMeals(state, mealChoices, space, MAIN_SCHEDULE);
+  annealMeals(state, mealChoices, space, buildMainSchedule(costWeight));
   for (let round = 0; round < MAX_REPAIR_ROUNDS; round++) {
     const repairChoices = mealChoices.filter(({ meal }) => state.getDayViolation(meal.time.day) > 0);
     if (repairChoices.length === 0) break;

@@ -28,7 +28,7 @@ export function describePacking({ dish, cookDayIndex }: Batch, storedMeals: Week
   ]).join(' ');
 }
 
-export function describeThawing(batch: Batch): string | null {
+function describeThawing(batch: Batch): string | null {
   const names = listAmountsToFreeze(batch).map(({ key }) => getIngredient(key).name);
   if (names.length === 0) return null;
   return `On ${getWeekdayName(batch.cookDayIndex - 1)}, move the ${LIST_FORMAT.format(names)} from the freezer to the fridge.`;

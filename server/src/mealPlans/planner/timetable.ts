@@ -30,7 +30,8 @@ const DEFAULT_MEAL_HOURS: [MealSlot, number][] = [
   ['dinner', 18.5],
 ];
 /** In order of preference. */
-const SNACK_HOURS = [15.5, 10, 21, 14, 22, 17, 11.25, 8.75, 20];
+const USUAL_SNACK_MINUTES = [15.5, 10, 21].map((hour) => hour * HOUR_MINUTES);
+const FALLBACK_SNACK_MINUTES = [22.25, 14, 17, 11.25, 8.75, 20].map((hour) => hour * HOUR_MINUTES);
 /** A day has one snack, plus one for each of these energy targets that it reaches. */
 const EXTRA_SNACK_KCAL_THRESHOLDS = [2600, 3500, 4500, 5500];
 const MAX_MEALS_PER_DAY = 8;
@@ -39,6 +40,7 @@ const POST_EVENT_DELAY_MINUTES = 30;
 const PRE_GAME_WINDOW_MINUTES = 240;
 const RECOVERY_WINDOW_MINUTES = 120;
 const MIN_LEAD_MINUTES = 60;
+const EXTRA_SNACK_LEAD_MINUTES = 90;
 const MEAL_LEAD_MINUTES: Record<EventType, number> = { game: 180, practice: 120 };
 
 function listEventIntervals(day: DayContext, timeZone: string): EventInterval[] {
@@ -105,9 +107,9 @@ function addSnacks(mainMeals: SlotTime[], events: EventInterval[], targetKcal: n
   }
 
   const snackCount = 1 + EXTRA_SNACK_KCAL_THRESHOLDS.filter((threshold) => targetKcal >= threshold).length;
-  const preEventMinutes = events.map((event) => event.startMinute - MIN_LEAD_MINUTES);
+  const preEventMinutes = events.map((event) => event.startMinute - EXTRA_SNACK_LEAD_MINUTES);
   const lateMinute = Math.max(...meals.map((meal) => meal.minuteOfDay)) + MIN_MEAL_GAP_MINUTES;
-  for (const minute of [...SNACK_HOURS.map((hour) => hour * HOUR_MINUTES), ...preEventMinutes, lateMinute]) {
+  for (const minute of [...USUAL_SNACK_MINUTES, ...preEventMinutes, ...FALLBACK_SNACK_MINUTES, lateMinute]) {
     if (meals.length < mainMeals.length + snackCount) addSnackIfFree(minute);
   }
   return sortBy(meals, ['minuteOfDay']);

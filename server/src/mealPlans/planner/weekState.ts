@@ -3,7 +3,7 @@ import type { MealPlanDay, MealPlanSetup } from '@hoopfed/core';
 import { allocateMealKcal, type DayMeals, type DayPenalty, getDayPenalty } from './dayPenalty';
 import { isMealValid } from './mealRules';
 import type { Plate, WeekMeal } from './plate';
-import { WeekTally } from './weekTally';
+import { type TallyWeights, WeekTally } from './weekTally';
 
 export interface WeekGoals extends Pick<MealPlanSetup, 'cookEffort' | 'dietary'> {
   weightKg: number;
@@ -22,11 +22,11 @@ export class WeekState {
   private readonly tally: WeekTally;
   private dayPenalties: DayPenalty[];
 
-  /** Copies `meals`. `costWeight` is in penalty points per US dollar. */
+  /** Copies `meals`. */
   constructor(
     meals: readonly WeekMeal[],
     private readonly goals: WeekGoals,
-    costWeight: number,
+    weights: TallyWeights,
   ) {
     this.meals = meals.map(({ time, plate, status }) => ({ time, plate, status }));
     this.days = goals.days.map(({ targets }, dayIndex) => {
@@ -35,7 +35,7 @@ export class WeekState {
       return { meals: dayMeals, targets, mealKcal: allocateMealKcal(dayTimes, targets.kcal) };
     });
     this.dayPenalties = this.days.map((day) => getDayPenalty(day, goals.weightKg));
-    this.tally = new WeekTally(goals.cookEffort, costWeight);
+    this.tally = new WeekTally(goals.cookEffort, weights);
     for (const meal of this.meals) this.tally.addPlate(meal.plate);
   }
 

@@ -21,10 +21,17 @@ interface Contribution {
   amount: number;
 }
 
+export interface TallyWeights {
+  /** Penalty points per US dollar. */
+  costWeight: number;
+  /** Extra penalty points per meal of a dish. */
+  dishBiases?: ReadonlyMap<Dish, number>;
+}
+
 const WEIGHTS = {
-  listItem: 1.1,
-  pantryItem: 0.6,
-  unusedPack: 2.5,
+  listItem: 1.5,
+  pantryItem: 1.1,
+  unusedPack: 3.5,
   overWeeklyLimit: 25,
   repeatedMain: 3,
   repeatedOther: 0.8,
@@ -62,7 +69,7 @@ function createIngredientPenalty(key: IngredientKey, costWeight: number): Penalt
   return (qty) => {
     if (qty === 0) return 0;
     const usedPacks = qty / packQty;
-    if (isPantry) return WEIGHTS.pantryItem + costWeight * priceUsd * usedPacks;
+    if (isPantry) return WEIGHTS.pantryItem + costWeight * priceUsd * Math.max(MIN_PACK_USE_RATIO, usedPacks);
     const chargedPacks = PRORATED_COST_RATIO * usedPacks + (1 - PRORATED_COST_RATIO) * countPacks(qty, packQty);
     return (
       WEIGHTS.listItem +
@@ -93,10 +100,9 @@ export class WeekTally {
   penalty = 0;
   private readonly counters = new Map<string, Counter>();
 
-  /** `costWeight` is in penalty points per US dollar. */
   constructor(
     private readonly cookEffort: CookEffort,
-    private readonly costWeight: number,
+    private readonly weights: TallyWeights,
   ) {}
 
   addPlate(plate: Plate): void {
@@ -139,14 +145,16 @@ export class WeekTally {
 
   private readonly listServingContributions = memoize((serving: Serving): Contribution[] =>
     serving.amounts.map(({ key, qty }) => ({
-      counter: this.getCounter(`ingredient:${key}`, createIngredientPenalty(key, this.costWeight)),
+      counter: this.getCounter(`ingredient:${key}`, createIngredientPenalty(key, this.weights.costWeight)),
       amount: qty,
     })),
   );
 
   private readonly listDishContributions = memoize((dish: Dish): Contribution[] => {
     const { id, kind, slots } = dish.definition;
+    const bias = this.weights.dishBiases?.get(dish) ?? 0;
     const counters = [
+      this.getCounter(`bias:${id}`, (mealCount) => bias * mealCount),
       this.getCounter(`dish:${id}`, createDishPenalty(dish, this.cookEffort)),
       this.getCounter(`kind:${slots[0]}:${kind}`, (mealCount) => WEIGHTS.repeatedKind * countPairs(mealCount)),
       // The square root spreads the meals across all liked foods.
