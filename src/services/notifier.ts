@@ -1,0 +1,17 @@
+import type { Instant } from '@hoopfed/core';
+
+export interface EventReminder {
+  id: string;
+  remindAt: Instant;
+  title: string;
+  body: string;
+}
+
+/** Local notifications. Scheduling an existing `id` replaces that reminder. */
+export interface Notifier {
+  /** Resolves with whether notifications are allowed. */
+  requestPermission(): Promise<boolean>;
+  listScheduled(): Promise<EventReminder[]>;
+  schedule(event: EventReminder): Promise<void>;
+  cancel(id: string): Promise<void>;
+}
