@@ -39,7 +39,7 @@ module.exports = defineConfig([
       'no-nested-ternary': 'error',
     },
   },
-  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.config.{js,cjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrictImports(['index.ts'], [DEV_IMPORTS, SERVER_IMPORTS]),
   restrictImports(['app/**'], [DEV_IMPORTS, SERVER_IMPORTS, DEVICE_IMPORTS]),
   restrictImports(['src/**'], [DEV_IMPORTS, SERVER_IMPORTS, DEVICE_IMPORTS, ROUTE_IMPORTS]),

@@ -1,0 +1,16 @@
+import type { EventReminder, Notifier } from '../../src/services/notifier';
+
+/** Keeps scheduled reminders in memory and shows none. */
+export function createRecordingNotifier(): Notifier {
+  const remindersById = new Map<string, EventReminder>();
+  return {
+    requestPermission: async () => true,
+    listScheduled: async () => [...remindersById.values()],
+    async schedule(reminder) {
+      remindersById.set(reminder.id, reminder);
+    },
+    async cancel(id) {
+      remindersById.delete(id);
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { clamp } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { type ColorName, createStyleHook, useColors } from '@/theme';
+
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface ProgressBarProps {
+  /** The accessible name, which should state the value in words. */
+  label: string;
+  /** Clamped to the range 0 to 1. */
+  fraction: number;
+  color?: ColorName;
+}
+
+export function ProgressBar({ label, fraction, color = 'brandFill' }: ProgressBarProps): ReactElement {
+  const styles = useStyles();
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
+  const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }));
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <Animated.View style={[styles.fill, { backgroundColor: useColors()[color] }, fillStyle]} />
+    </View>
+  );
+}
+
+/** A bar with its label on the left and its value on the right. */
+export function LabeledBar({ label, valueText, ...barProps }: ProgressBarProps & { valueText: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.labeled}>
+      <Row isSpread aria-hidden>
+        <Text variant="caption" color="muted" style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="captionStrong">{valueText}</Text>
+      </Row>
+      <ProgressBar {...barProps} label={`${label} ${valueText}`} />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  track: { height: 7, borderRadius: 4, backgroundColor: colors.line, overflow: 'hidden' },
+  fill: { height: '100%', borderRadius: 4 },
+  labeled: { gap: 3 },
+  label: { flexShrink: 1 },
+}));
