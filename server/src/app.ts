@@ -9,10 +9,12 @@ import { createGameRoutes } from './games/routes';
 import { requireProfile, requireSession } from './http/authentication';
 import { limitBodySize } from './http/bodyLimit';
 import { createErrorHandler, sendError } from './http/errors';
+import { logRequests } from './http/requestLog';
 import { createRouter, type Router } from './http/router';
 import { createMealPlanRoutes } from './mealPlans/routes';
 import { createMealRoutes } from './meals/routes';
 import { createHealthRoutes } from './operations/healthRoutes';
+import { serveOpenApiDocument } from './operations/openApi';
 import { createProfileRoutes } from './profile/routes';
 import { createRankRoutes } from './rank/routes';
 import { createScheduleRoutes } from './schedule/routes';
@@ -25,8 +27,9 @@ export function createApp(dependencies: AppDependencies): Router {
   const app = createRouter();
   app.onError(createErrorHandler(dependencies.logger));
   app.notFound((context) => sendError(context, createNotFoundError()));
-  app.use(limitBodySize());
+  app.use(logRequests(dependencies.logger), limitBodySize());
 
+  serveOpenApiDocument(app);
   app.route('/', createHealthRoutes(dependencies));
   app.route('/', createAuthRoutes(dependencies));
 
