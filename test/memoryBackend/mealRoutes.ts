@@ -62,10 +62,10 @@ export function addMealRoutes(app, state) {
   app.post('/meals/manual', async (context) => {
     const player = getPlayer(state, context);
     const input = await parseBody(context, manualMealInputSchema);
-    const meal = player.findRecord('meals', input.id) ?? buildPendingMeal(input, player.profile.id);
-    return context.json(
-      meal.status === 'scored' ? meal : saveMealUpdate(player, { ...meal, title: input.title }, input),
-    );
+    const storedMeal = player.findRecord('meals', input.id);
+    if (storedMeal && !storedMeal.photoKey) return context.json(storedMeal);
+    const meal = storedMeal ?? buildPendingMeal(input, player.profile.id);
+    return context.json(saveMealUpdate(player, { ...meal, title: input.title }, input));
   });
 
   app.patch('/meals/:id', async (context) => {

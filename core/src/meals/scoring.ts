@@ -70,11 +70,27 @@ function buildScoredMeal(meal: Meal, history: PlayerHistory, suggestedTip?: stri
   return { ...meal, ...sumMacros(items), status: 'scored', slot, context, fuelScore, tip };
 }
 
+/** A recipe title stops applying once `items` contains none of the meal's foods. */
+function getRetainedTitle(meal: Meal, items: readonly MealItem[]): string | null {
+  const foodIds = new Set(items.map((item) => item.foodId));
+  const isFullyReplaced = meal.items.length > 0 && !meal.items.some((item) => foodIds.has(item.foodId));
+  return isFullyReplaced ? null : meal.title;
+}
+
 /** Re-scores the meal if it has items. Only a change of `takenAt` recomputes its stored context. */
 export function applyMealChange(meal: Meal, change: MealChange, history: PlayerHistory): Meal {
   const { items = meal.items, slot = meal.slot, takenAt = meal.takenAt } = change;
   const context = takenAt === meal.takenAt ? meal.context : null;
-  const changedMeal = { ...meal, items, slot, takenAt, context, localDate: getLocalDate(takenAt, meal.timeZone) };
+  const title = getRetainedTitle(meal, items);
+  const changedMeal = {
+    ...meal,
+    title,
+    items,
+    slot,
+    takenAt,
+    context,
+    localDate: getLocalDate(takenAt, meal.timeZone),
+  };
   return items.length > 0 ? buildScoredMeal(changedMeal, history, change.suggestedTip) : changedMeal;
 }
 

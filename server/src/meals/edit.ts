@@ -29,14 +29,17 @@ async function saveMealUpdate(
   return updatedMeal;
 }
 
-/** Returns a stored scored meal unchanged. A stored pending or failed scan with the same id receives the items. */
+/**
+ * Returns a stored manual meal unchanged. A stored scan with the same id receives the items even if the reader has
+ * scored it meanwhile, because the player entered them for that photo.
+ */
 export async function createManualMeal(
   transaction: PlayerTransaction,
   foods: FoodTable,
   input: ManualMealInput,
 ): Promise<Meal> {
   const storedMeal = await findRecord(transaction, 'meals', input.id);
-  if (storedMeal?.status === 'scored') return storedMeal;
+  if (storedMeal && !storedMeal.photoKey) return storedMeal;
   const meal = storedMeal ?? buildPendingMeal(input, transaction.profileId);
   return saveMealUpdate(transaction, foods, { ...meal, title: input.title }, input);
 }
