@@ -4,6 +4,7 @@ import type { EventReminder, Notifier } from '../../src/services/notifier';
 export function createRecordingNotifier(): Notifier {
   const remindersById = new Map<string, EventReminder>();
   return {
+    hasPermission: async () => true,
     requestPermission: async () => true,
     listScheduled: async () => [...remindersById.values()],
     async schedule(reminder) {
