@@ -1,4 +1,7 @@
 export * from './dayContext';
 export * from './dayTargets';
+export * from './eventForm';
 export * from './mealContext';
+export * from './recurrence';
 export * from './schema';
+export * from './series';

@@ -1,0 +1,54 @@
+import { type LocalDate, XP_POINTS } from '@hoopfed/core';
+import { orderBy } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { MealRow } from '@/components/meals/MealRow';
+import { Button, GroupLabel, IconTile, ListGroup, ListRow, RowCard } from '@/components/ui';
+import { usePlayerState, useRecordsBetween } from '@/store/hooks';
+
+/** The meals of one day, newest first, including pending and failed ones. */
+export function DayMeals({ date, isToday }: { date: LocalDate; isToday: boolean }): ReactElement {
+  const meals = orderBy(useRecordsBetween('meals', date, date), ['takenAt'], ['desc']);
+  const hasMeals = meals.length > 0;
+  return (
+    <>
+      <GroupLabel text={isToday ? 'Today’s meals' : 'Meals'} />
+      {meals.map((meal) => (
+        <MealRow key={meal.id} meal={meal} />
+      ))}
+      {isToday && hasMeals && (
+        <Button
+          title="Type in a meal"
+          variant="text"
+          icon="pencil-plus-outline"
+          onPress={() => router.navigate('/meals/new')}
+        />
+      )}
+      {isToday && !hasMeals && <FirstMealPrompt />}
+      {!isToday && !hasMeals && (
+        <RowCard title="No meals logged" leading={<IconTile name="silverware-fork-knife" tone="muted" />} />
+      )}
+    </>
+  );
+}
+
+function FirstMealPrompt(): ReactElement {
+  const isNewPlayer = usePlayerState((state) => state.view.profile?.xp === 0);
+  return (
+    <ListGroup>
+      <ListRow
+        title={isNewPlayer ? 'Snap your first plate' : 'Snap your next plate'}
+        subtitle={`Get a score, a tip and +${XP_POINTS.meal} XP`}
+        leading={<IconTile name="camera" />}
+        onPress={() => router.navigate('/scan')}
+      />
+      <ListRow
+        title="Type in a meal"
+        subtitle="Already ate? Add it by name"
+        leading={<IconTile name="pencil-plus-outline" tone="muted" />}
+        onPress={() => router.navigate('/meals/new')}
+      />
+    </ListGroup>
+  );
+}
