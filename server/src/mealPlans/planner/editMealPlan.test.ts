@@ -31,6 +31,11 @@ describe('swaps', () => {
     }
   });
 
+  it('rank a liked dish first', () => {
+    const [bestSwap] = listMealSwaps({ ...request, plan: { ...storedPlan, likes: ['picadillo', 'cuban'] } });
+    expect(bestSwap).toMatchObject({ recipeId: 'picadillo', isLiked: true });
+  });
+
   it('apply the recipe and totals that were listed', () => {
     expect(getMeal(swapped.plan)).toMatchObject({ recipe: { id: firstSwap.recipeId }, totals: firstSwap.totals });
   });

@@ -10,7 +10,7 @@ import { compact, sortBy, union } from 'es-toolkit';
 
 import type { FoodTable } from '../../foods/foodTable';
 import { buildMealPlan, type MealPlanResult } from './buildMealPlan';
-import { buildCatalog, type Dish, type SideOption } from './catalog';
+import { buildCatalog, type SideOption } from './catalog';
 import { canServeSide, fitsSlotAndEffort, hasTimeToCook } from './mealRules';
 import { buildPlate, listPlateFoods, type Plate, type WeekMeal } from './plate';
 import { restoreMeals } from './restoreMeals';
@@ -79,7 +79,7 @@ function findBestPlate(state: WeekState, meal: WeekMeal, plates: Plate[]): Rated
 function rateReplacements({ plan, mealId, dietaryNeeds, foodTable }: MealSwapRequest, meals: WeekMeal[]): RatedPlate[] {
   const goals = { ...plan, dietary: union(plan.dietary, dietaryNeeds) };
   const catalog = buildCatalog(goals, foodTable);
-  const state = new WeekState(meals, goals, SWAP_COST_WEIGHT);
+  const state = new WeekState(meals, goals, { costWeight: SWAP_COST_WEIGHT });
   const meal = getMeal(state.meals, mealId);
   const { time, plate: currentPlate } = meal;
   const maxKcalChange = MAX_KCAL_CHANGE_RATIO * plan.days[time.day].targets.kcal;

@@ -34,7 +34,7 @@ const REPAIR_SCHEDULE: AnnealingSchedule = {
   temperature: [2, 0.2],
   violationWeight: [600, 6000],
 };
-const MAX_REPAIR_ROUNDS = 4;
+const MAX_REPAIR_ROUNDS = 8;
 const MOVE_PROBABILITIES = { dish: 0.55, scale: 0.15 };
 const SIDE_REMOVAL_PROBABILITY = 0.2;
 
