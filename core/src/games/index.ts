@@ -1,1 +1,5 @@
+export * from './boxScore';
+export * from './form';
+export * from './gameLog';
 export * from './schema';
+export * from './season';

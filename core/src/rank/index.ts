@@ -1,2 +1,4 @@
+export * from './celebration';
+export * from './leaderboard';
 export * from './tiers';
 export * from './xp';
