@@ -1,0 +1,3 @@
+export function TierCelebration(): null {
+  return null;
+}
