@@ -17,11 +17,11 @@ export const bodyRegionSchema = z.enum([
 ]);
 export type BodyRegion = z.infer<typeof bodyRegionSchema>;
 
-/** The parts of a session in running order. `recovery` holds easy aerobic work and mobility. */
-export const DRILL_BLOCKS = ['warmup', 'skill', 'strength', 'conditioning', 'recovery', 'cooldown'] as const;
+/** The parts of a session in running order. `power` is jump training, and `recovery` is easy aerobic work and mobility. */
+export const DRILL_BLOCKS = ['warmup', 'power', 'skill', 'strength', 'conditioning', 'recovery', 'cooldown'] as const;
 export type DrillBlock = (typeof DRILL_BLOCKS)[number];
 
-export const drillCategorySchema = z.enum(['warmup', ...TRAINING_FOCUSES, 'strength', 'mobility', 'cooldown']);
+export const drillCategorySchema = z.enum(['warmup', 'power', ...TRAINING_FOCUSES, 'strength', 'mobility', 'cooldown']);
 export type DrillCategory = z.infer<typeof drillCategorySchema>;
 
 export const equipmentSchema = z.enum([

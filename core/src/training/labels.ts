@@ -27,6 +27,7 @@ export const TRAINING_FOCUS_LABELS: Record<TrainingFocus, string> = {
 export const DRILL_CATEGORY_LABELS: Record<DrillCategory, string> = {
   ...TRAINING_FOCUS_LABELS,
   warmup: 'Warm-up',
+  power: 'Jump training',
   strength: 'Strength',
   mobility: 'Mobility',
   cooldown: 'Cool-down',

@@ -14,6 +14,8 @@ const TOPIC_DETAILS = {
   mobilize: { category: 'warmup', label: 'loosening up' },
   activate: { category: 'warmup', label: 'balance and landings' },
 
+  jump: { category: 'power', label: 'jump training' },
+
   form: { category: 'shooting', label: 'shooting form', purpose: 'so every shot leaves your hand the same way' },
   shot_base: { category: 'shooting', label: 'shooting balance', purpose: 'so your legs carry the shot when you tire' },
   catch_shoot: {
@@ -58,7 +60,6 @@ const TOPIC_DETAILS = {
   slides: { category: 'defense', label: 'on-ball footwork', purpose: 'to keep your chest in front of the ball' },
   rebound: { category: 'defense', label: 'rebounding', purpose: 'because a stop only counts once you have the ball' },
 
-  jump: { category: 'conditioning', label: 'jump training', purpose: 'to get up faster and land under control' },
   agility: { category: 'conditioning', label: 'quick feet', purpose: 'so you can stop and start on balance' },
   sprint: { category: 'conditioning', label: 'repeat sprints', purpose: 'so your last sprint looks like your first' },
   game_pace: {

@@ -1,5 +1,5 @@
 import type { DrillBlock } from '@hoopfed/core';
-import { sortBy, sumBy } from 'es-toolkit';
+import { compact, sortBy, sumBy } from 'es-toolkit';
 
 import { findLibraryDrill, type LibraryDrill, type ShootingSplit } from '../../../data/drills';
 import type { CalendarDay } from './calendar';
@@ -9,6 +9,7 @@ import type { DrillDraft, TrainingWeek } from './types';
 export function getBlock({ category, intensity }: LibraryDrill): DrillBlock {
   switch (category) {
     case 'warmup':
+    case 'power':
     case 'strength':
     case 'cooldown':
       return category;
@@ -57,6 +58,11 @@ export function isCompleted(drill: DrillDraft): boolean {
 
 export function isWorkingDrill({ category }: Pick<DrillDraft, 'category'>): boolean {
   return category !== 'warmup' && category !== 'cooldown';
+}
+
+/** Omits drills that are no longer in the library. */
+export function listLibraryDrills(drills: readonly DrillDraft[]): LibraryDrill[] {
+  return compact(drills.map((drill) => findLibraryDrill(drill.libraryId)));
 }
 
 export function targetsSplit(drill: DrillDraft, split: ShootingSplit): boolean {

@@ -13,13 +13,14 @@ const FIT_SCORES = {
   /** Replaces `levelSpecific` when the player's level is the highest of a foundation drill. */
   nearlyOutgrown: 0.5,
   usesLocation: 1.5,
-  ignoresHoop: -14,
+  usesWeights: 5,
+  ignoresHoop: -20,
   usedLastWeek: -4,
 };
 
 /** Indexed by session intensity, then by drill intensity. */
 const INTENSITY_SCORES: Record<SessionIntensity, Record<SessionIntensity, number>> = {
-  light: { light: 1.5, moderate: 0, hard: 0 },
+  light: { light: 0, moderate: 0, hard: 0 },
   moderate: { light: 0, moderate: 1.5, hard: 0 },
   hard: { light: 0, moderate: 2, hard: 3.5 },
 };
@@ -40,8 +41,9 @@ function scoreLevel({ level }: WeekContext, { levels }: LibraryDrill): number {
 function scoreLocation(context: WeekContext, { category, equipment, space }: LibraryDrill): number {
   const isScoringDrill = category === 'shooting' || category === 'finishing';
   if (context.setup.hasHoop && isScoringDrill && !equipment.includes('hoop')) return FIT_SCORES.ignoresHoop;
-  const usesLocation = isOnCourt(context) ? space !== 'small' : equipment.some((item) => item !== 'ball');
-  return usesLocation ? FIT_SCORES.usesLocation : 0;
+  if (isOnCourt(context)) return space === 'small' ? 0 : FIT_SCORES.usesLocation;
+  if (equipment.every((item) => item === 'ball')) return 0;
+  return category === 'strength' ? FIT_SCORES.usesWeights : FIT_SCORES.usesLocation;
 }
 
 /** Scores how well `drill` suits the player, the location and the session's intensity. Higher is better. */

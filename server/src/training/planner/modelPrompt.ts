@@ -23,15 +23,15 @@ function formatCandidate(context: WeekContext, slots: SessionSlot[], { drill, pr
 function formatSlot(context: WeekContext, slot: SessionSlot, baseline: TrainingWeek): string {
   const [completedDrills, suggestedDrills] = partition(listSessionDrills(baseline.drills, slot.dayIndex), isCompleted);
   const completedMinutes = sumMinutes(completedDrills);
-  const { minutesByIntensity, jumpCount } = getLoadCapacity(context, slot, completedDrills);
+  const { hardMinutes, conditioningMinutes, jumpCount } = getLoadCapacity(context, slot, completedDrills);
   return JSON.stringify({
     dayIndex: slot.dayIndex,
     day: WEEKDAY_NAMES[slot.dayIndex],
     intensity: slot.intensity,
     minMinutes: slot.minMinutes - completedMinutes,
     maxMinutes: slot.maxMinutes - completedMinutes,
-    maxModerateMinutes: Math.min(minutesByIntensity.moderate, slot.maxMinutes),
-    maxHardMinutes: minutesByIntensity.hard,
+    maxHardMinutes: hardMinutes,
+    maxConditioningBlockMinutes: conditioningMinutes,
     maxJumps: jumpCount,
     alreadyDone: completedDrills.map((drill) => drill.libraryId),
     validExample: suggestedDrills.map(({ libraryId, sets }) => ({ id: libraryId, sets })),

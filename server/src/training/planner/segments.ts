@@ -20,6 +20,7 @@ interface SessionTemplate {
   /** The warm-up and cool-down minutes, one drill per topic. */
   routine: [DrillTopic, number][];
   opener: number;
+  power: number;
   conditioning: number;
   gymStrength: number;
   bodyweightStrength: number;
@@ -41,6 +42,7 @@ const TEMPLATES: SessionTemplate[] = [
       ['breathing', 2],
     ],
     opener: 6,
+    power: 5,
     conditioning: 12,
     gymStrength: 18,
     bodyweightStrength: 10,
@@ -56,6 +58,7 @@ const TEMPLATES: SessionTemplate[] = [
       ['stretch', 5],
     ],
     opener: 5,
+    power: 5,
     conditioning: 7,
     gymStrength: 13,
     bodyweightStrength: 0,
@@ -71,6 +74,7 @@ const TEMPLATES: SessionTemplate[] = [
       ['stretch', 4],
     ],
     opener: 4,
+    power: 4,
     conditioning: 6,
     gymStrength: 8,
     bodyweightStrength: 0,
@@ -85,6 +89,7 @@ const TEMPLATES: SessionTemplate[] = [
       ['stretch', 3],
     ],
     opener: 0,
+    power: 0,
     conditioning: 4,
     gymStrength: 5,
     bodyweightStrength: 0,
@@ -103,12 +108,14 @@ export const OPENER_TOPICS: Partial<Record<TrainingFocus, DrillTopic>> = {
 /** The focus as a share of the whole session. Defense and conditioning load the legs most, so they get less. */
 const FOCUS_SHARES: Record<TrainingFocus, number> = {
   shooting: 0.5,
-  handling: 0.46,
-  finishing: 0.46,
-  defense: 0.42,
+  handling: 0.5,
+  finishing: 0.5,
+  defense: 0.46,
   conditioning: 0.42,
 };
 
+/** Beyond this, further time goes to other skills. */
+const MAX_FOCUS_MINUTES = 40;
 const WEAK_SPLIT_MINUTES = 6;
 
 function createCategorySegment(category: DrillCategory, minutes: number): Segment {
@@ -144,9 +151,12 @@ export function listSegments(context: WeekContext, slot: SessionSlot, otherDrill
     segments.push({ accepts: (drill) => drill.split === weakSplit.split, minutes, maxDrillCount: 1 });
   }
   if (setup.location === 'gym') segments.push(createCategorySegment('strength', template.gymStrength));
+  const focusMinutes = Math.min(Math.round(slot.targetMinutes * FOCUS_SHARES[setup.focus]), MAX_FOCUS_MINUTES);
+  const hasJumpTraining = setup.focus === 'conditioning' || slot.targetMinutes >= LONG_SESSION_MINUTES;
   segments.push(
     createTopicSegment(OPENER_TOPICS[setup.focus], template.opener),
-    createCategorySegment(setup.focus, Math.round(slot.targetMinutes * FOCUS_SHARES[setup.focus])),
+    createCategorySegment(setup.focus, focusMinutes),
+    createTopicSegment('jump', hasJumpTraining ? template.power : 0),
     slot.intensity === 'light'
       ? createCategorySegment('mobility', template.mobility)
       : createCategorySegment('strength', template.bodyweightStrength),

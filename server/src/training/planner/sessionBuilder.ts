@@ -1,45 +1,29 @@
 import { DRILL_BLOCKS, drillCategorySchema, SESSION_INTENSITIES } from '@hoopfed/core';
-import { countBy, maxBy, minBy, partition, sortBy, sumBy } from 'es-toolkit';
-import { type RandomGenerator, unsafeUniformIntDistribution } from 'pure-rand';
+import { maxBy, minBy, partition, sortBy } from 'es-toolkit';
 
 import { DRILL_TOPICS, findLibraryDrill, type LibraryDrill } from '../../../data/drills';
-import type { Candidate, WeekContext } from './context';
+import type { WeekContext } from './context';
 import type { Prescription } from './dose';
-import { createDrillDraft, getBlock, isCompleted, isWorkingDrill, sumMinutes } from './drafts';
-import { getFitScore } from './fitScore';
+import { createDrillDraft, getBlock, isCompleted, isWorkingDrill, listLibraryDrills, sumMinutes } from './drafts';
 import { POSITION_PROFILES } from './positions';
-import { listSegments, LONG_SESSION_MINUTES, OPENER_TOPICS, type Segment } from './segments';
+import { listSegments, LONG_SESSION_MINUTES, type Segment } from './segments';
+import {
+  scoreCandidates,
+  type ScoredCandidate,
+  scoreTopic,
+  type SearchState,
+  SELECTION_SCORES,
+} from './selectionScore';
 import { getDrillIntensity, getLoadCapacity, isAllowedInSlot } from './sessionRules';
 import type { DrillDraft, SessionSlot } from './types';
-import { getPositionShare, MAX_WEEKLY_REPEATS } from './weekRules';
+import { getPositionShare } from './weekRules';
 
-/** Adjustments to the fit score that depend on the drills already chosen. */
-const SELECTION_SCORES = {
-  perUseThisWeek: -3,
-  /** Groups the focus drills around one topic, which becomes the session's theme. */
-  continuesTheme: 2.5,
-  perDrillOfSameTopic: -2,
-  restoresPositionShare: 4,
-  perMinuteOverBudget: -1,
-  maxRandomNoise: 1.5,
-};
-const MAX_THEME_DRILL_COUNT = 3;
 /** Above the rule's minimum, so that a session short of position drills does not break the week. */
 const TARGET_POSITION_SHARE = 0.55;
 /** A segment with less time left than this takes no further drill. */
 const MIN_DRILL_MINUTES = 4;
-const NOISE_RESOLUTION = 1000;
+
 const TOPIC_ORDER = Object.keys(DRILL_TOPICS);
-
-export interface SearchState {
-  random: RandomGenerator;
-  /** Zero-based. Later attempts add random noise and spread drills more evenly over the week. */
-  attemptIndex: number;
-}
-
-interface ScoredCandidate extends Candidate {
-  score: number;
-}
 
 interface SessionState {
   context: WeekContext;
@@ -47,21 +31,6 @@ interface SessionState {
   drills: DrillDraft[];
   /** The drills of the week's other sessions. */
   otherDrills: DrillDraft[];
-}
-
-function scoreCandidates({ context, slot, otherDrills }: SessionState, search: SearchState): ScoredCandidate[] {
-  const useCounts = new Map(Object.entries(countBy(otherDrills, (drill) => drill.libraryId)));
-  const searchFactor = 1 + search.attemptIndex / 4;
-  const scoredCandidates: ScoredCandidate[] = [];
-  for (const { drill, prescriptions } of context.candidates.values()) {
-    const useCount = useCounts.get(drill.id) ?? 0;
-    if (!isAllowedInSlot(context, slot, drill) || (isWorkingDrill(drill) && useCount >= MAX_WEEKLY_REPEATS)) continue;
-    const noise = unsafeUniformIntDistribution(0, NOISE_RESOLUTION, search.random) / NOISE_RESOLUTION;
-    const adjustment = noise * SELECTION_SCORES.maxRandomNoise + useCount * SELECTION_SCORES.perUseThisWeek;
-    const score = getFitScore(context, slot.intensity, drill) + adjustment * searchFactor;
-    scoredCandidates.push({ drill, prescriptions, score });
-  }
-  return scoredCandidates;
 }
 
 /** Returns a predicate for the doses that can join `drills` within the slot's length, load and focus limits. */
@@ -79,7 +48,8 @@ function createDoseFilter(
     const unfilledMinutes = Math.max(0, slot.targetMinutes - totalMinutes - minutes);
     return (
       totalMinutes + minutes <= slot.maxMinutes &&
-      minutes <= capacity.minutesByIntensity[drill.intensity] &&
+      (drill.intensity !== 'hard' || minutes <= capacity.hardMinutes) &&
+      (getBlock(drill) !== 'conditioning' || minutes <= capacity.conditioningMinutes) &&
       (jumpCount === 0 || jumpCount <= capacity.jumpCount) &&
       (!isOffFocus(drill) || offFocusMinutes + minutes <= focusMinutes + unfilledMinutes)
     );
@@ -104,19 +74,9 @@ function getPreferredSets(slot: SessionSlot, drill: LibraryDrill): number {
   return hasExtraSet ? drill.dose.sets + 1 : drill.dose.sets;
 }
 
-function scoreTopic({ setup }: WeekContext, drill: LibraryDrill, chosenDrills: LibraryDrill[]): number {
-  const sameTopicCount = sumBy(chosenDrills, (chosen) => Number(chosen.topic === drill.topic));
-  // Conditioning mixes its topics, because several drills of one kind overload the same tissue.
-  const canBeTheme =
-    drill.category === setup.focus && setup.focus !== 'conditioning' && drill.topic !== OPENER_TOPICS[setup.focus];
-  if (canBeTheme && sameTopicCount > 0 && sameTopicCount < MAX_THEME_DRILL_COUNT)
-    return SELECTION_SCORES.continuesTheme;
-  return sameTopicCount * SELECTION_SCORES.perDrillOfSameTopic;
-}
-
 function chooseDrill(state: SessionState, candidates: ScoredCandidate[], budgetMinutes: number): DrillDraft | null {
   const { context, slot, drills, otherDrills } = state;
-  const chosenDrills = drills.flatMap((drill) => findLibraryDrill(drill.libraryId) ?? []);
+  const chosenDrills = listLibraryDrills(drills);
   const isDoseAllowed = createDoseFilter(state, drills);
   const positionShare = Math.min(
     getPositionShare(context, drills),
@@ -204,7 +164,7 @@ export function buildSession(
 ): DrillDraft[] {
   const [drills, otherDrills] = partition(weekDrills, (drill) => drill.dayIndex === slot.dayIndex);
   const state = { context, slot, drills, otherDrills };
-  const candidates = scoreCandidates(state, search);
+  const candidates = scoreCandidates(context, slot, otherDrills, search);
   for (const segment of listSegments(context, slot, otherDrills)) fillSegment(state, segment, candidates);
   extendToTarget(state);
   return orderDrills(context, drills);

@@ -1,32 +1,38 @@
 import { DRILL_BLOCKS, type Level, type SessionIntensity } from '@hoopfed/core';
-import { sumBy } from 'es-toolkit';
 
 import { findLibraryDrill, type LibraryDrill } from '../../../data/drills';
 import { isGameDay } from './calendar';
 import type { WeekContext } from './context';
 import { MAX_DRILL_MINUTES } from './dose';
-import { getBlock, isCompleted, isWorkingDrill, sumMinutes } from './drafts';
+import { isCompleted, isWorkingDrill, sumMinutes } from './drafts';
 import type { DrillDraft, RuleName, RuleViolation, SessionSlot } from './types';
 
 export const MIN_FOCUS_SHARE = 0.5;
-/** The share of a light session that moderate skill drills may take. */
-const LIGHT_SESSION_MODERATE_SHARE = 0.25;
+/** The most minutes of hard drills in one session. The conditioning block has the same limit. */
 const MAX_HARD_MINUTES: Record<Level, number> = { rec: 20, high_school: 24, college: 28, semi_pro: 30, pro: 32 };
+const MODERATE_SESSION_CONDITIONING_FACTOR = 0.65;
 
 /** The load that a session can still take. A negative value is an excess. */
 export interface LoadCapacity {
-  minutesByIntensity: Record<SessionIntensity, number>;
+  hardMinutes: number;
+  conditioningMinutes: number;
   jumpCount: number;
 }
 
 export function getLoadCapacity(context: WeekContext, slot: SessionSlot, drills: readonly DrillDraft[]): LoadCapacity {
-  const minutesByIntensity = {
-    light: Infinity,
-    moderate: slot.intensity === 'light' ? slot.targetMinutes * LIGHT_SESSION_MODERATE_SHARE : Infinity,
-    hard: MAX_HARD_MINUTES[context.level],
+  const hardMinutes = MAX_HARD_MINUTES[context.level];
+  const conditioningFactor = slot.intensity === 'hard' ? 1 : MODERATE_SESSION_CONDITIONING_FACTOR;
+  const capacity = {
+    hardMinutes,
+    conditioningMinutes: Math.round(hardMinutes * conditioningFactor),
+    jumpCount: context.jumpLimit,
   };
-  for (const drill of drills) minutesByIntensity[getDrillIntensity(drill)] -= drill.minutes;
-  return { minutesByIntensity, jumpCount: context.jumpLimit - sumBy(drills, (drill) => drill.jumpCount) };
+  for (const drill of drills) {
+    if (getDrillIntensity(drill) === 'hard') capacity.hardMinutes -= drill.minutes;
+    if (drill.block === 'conditioning') capacity.conditioningMinutes -= drill.minutes;
+    capacity.jumpCount -= drill.jumpCount;
+  }
+  return capacity;
 }
 
 export function getDrillIntensity(drill: DrillDraft): SessionIntensity {
@@ -34,12 +40,11 @@ export function getDrillIntensity(drill: DrillDraft): SessionIntensity {
 }
 
 export function isAllowedInSlot(context: WeekContext, slot: SessionSlot, drill: LibraryDrill): boolean {
-  const block = getBlock(drill);
   if (slot.intensity === 'hard') return true;
-  if (drill.intensity === 'hard') return false;
-  if (slot.intensity === 'moderate') return block !== 'conditioning' || context.setup.focus === 'conditioning';
-  if (isGameDay(context.calendar[slot.dayIndex])) return drill.intensity === 'light' && block !== 'strength';
-  return drill.intensity === 'light' || block === 'skill';
+  if (slot.intensity === 'moderate') {
+    return drill.intensity !== 'hard' && (drill.category !== 'conditioning' || context.setup.focus === 'conditioning');
+  }
+  return drill.intensity === 'light' && (drill.category !== 'strength' || !isGameDay(context.calendar[slot.dayIndex]));
 }
 
 /**
@@ -80,7 +85,7 @@ export function findSessionViolations(context: WeekContext, slot: SessionSlot, d
   ]).map((rule) => ({ rule, dayIndex }));
 
   const capacity = getLoadCapacity(context, slot, drills);
-  for (const { libraryId, minutes, jumpCount } of drills.filter((drill) => !isCompleted(drill))) {
+  for (const { libraryId, block, minutes, jumpCount } of drills.filter((drill) => !isCompleted(drill))) {
     const drill = context.candidates.get(libraryId)?.drill;
     if (!drill) {
       violations.push({ rule: 'ineligible_drill', dayIndex, libraryId });
@@ -89,7 +94,9 @@ export function findSessionViolations(context: WeekContext, slot: SessionSlot, d
     const failedRules = listFailedRules([
       ['drill_length', minutes <= MAX_DRILL_MINUTES],
       ['duplicate_drill', drills.filter((other) => other.libraryId === libraryId).length === 1],
-      ['intensity', isAllowedInSlot(context, slot, drill) && capacity.minutesByIntensity[drill.intensity] >= 0],
+      ['intensity', isAllowedInSlot(context, slot, drill)],
+      ['hard_minutes', drill.intensity !== 'hard' || capacity.hardMinutes >= 0],
+      ['conditioning', block !== 'conditioning' || capacity.conditioningMinutes >= 0],
       ['jump_limit', jumpCount === 0 || capacity.jumpCount >= 0],
     ]);
     violations.push(...failedRules.map((rule) => ({ rule, dayIndex, libraryId })));

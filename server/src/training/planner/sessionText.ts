@@ -44,7 +44,7 @@ function explainModerateDay(context: WeekContext, day: CalendarDay, sessions: re
 function explainHardDay({ calendar }: WeekContext, { dayIndex }: CalendarDay): string {
   const nextGameDay = calendar.slice(dayIndex).find(isGameDay);
   const daysToGame = nextGameDay ? nextGameDay.dayIndex - dayIndex : 0;
-  if (daysToGame < 2) return 'This is a day to push, with your hardest conditioning at the end.';
+  if (daysToGame < 2) return 'With no game the day before or after, this is a day to push.';
   return `Push hard: you have ${daysToGame} days to recover for ${getWeekdayName(dayIndex + daysToGame)}’s game.`;
 }
 
@@ -67,10 +67,12 @@ export function explainWeakSplit({ weakSplit }: WeekContext, drills: readonly Dr
   return `You shot ${weakSplit.percent}% ${SPLIT_PHRASES[weakSplit.split]} ${period}, so we added “${splitDrill.name}.”`;
 }
 
-/** Returns the focus topic with the most minutes. */
-function findMainTopic({ setup }: WeekContext, drills: readonly DrillDraft[]): DrillTopic | undefined {
+/** Returns the focus topic with the most minutes. Recovery drills count only when the focus has no others. */
+export function findMainTopic({ setup }: WeekContext, drills: readonly DrillDraft[]): DrillTopic | undefined {
+  const focusDrills = drills.filter((drill) => drill.category === setup.focus);
+  const mainDrills = focusDrills.filter((drill) => drill.block !== 'recovery');
   const minutesByTopic = new Map<DrillTopic, number>();
-  for (const { libraryId, minutes } of drills.filter((drill) => drill.category === setup.focus)) {
+  for (const { libraryId, minutes } of mainDrills.length > 0 ? mainDrills : focusDrills) {
     const topic = findLibraryDrill(libraryId)?.topic;
     if (topic) minutesByTopic.set(topic, (minutesByTopic.get(topic) ?? 0) + minutes);
   }

@@ -64,6 +64,7 @@ export type RuleName =
   | 'ineligible_drill'
   | 'focus_share'
   | 'intensity'
+  | 'hard_minutes'
   | 'jump_limit'
   | 'conditioning'
   | 'session_days'
