@@ -3,13 +3,13 @@ import type { DishKind, MealSlot } from '@hoopfed/core';
 import type { IngredientKey } from './ingredients';
 
 /** Each quantity is in the unit of that ingredient's measure. Salt, pepper and water are not listed. */
-export type IngredientQuantities = Partial<Record<IngredientKey, number>>;
+type IngredientQuantities = Partial<Record<IngredientKey, number>>;
 
 /**
  * How a dish can be made ahead. `reheat` dishes chill and freeze, `cold` dishes only chill, and
  * `overnight` dishes are cold dishes that must be made at least one night before.
  */
-export type MakeAhead = 'reheat' | 'cold' | 'overnight';
+type MakeAhead = 'reheat' | 'cold' | 'overnight';
 
 export interface RecipeDefinition {
   id: string;
