@@ -1,12 +1,12 @@
-import { addLocalDays, type LocalDate } from '@hoopfed/core';
+import { addLocalDays } from '@hoopfed/core';
 import { router } from 'expo-router';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { DayMeals } from '@/components/home/DayMeals';
 import { DayNavigator } from '@/components/home/DayNavigator';
 import { DayOverview } from '@/components/home/DayOverview';
-import { ScanButton } from '@/components/home/ScanButton';
+import { FloatingButton } from '@/components/home/FloatingButton';
 import { ScoreChart } from '@/components/home/ScoreChart';
 import { StatusTiles } from '@/components/home/StatusTiles';
 import { useSelectedDate } from '@/components/home/useSelectedDate';
@@ -39,7 +39,7 @@ export default function HomeRoute(): ReactElement {
       ]}
       onBack={isToday ? null : () => setDate(today)}
       onRefresh={() => store.sync()}
-      floatingAction={isToday && <ScanButton />}
+      floatingAction={isToday && <FloatingButton title="Scan" icon="camera" onPress={() => router.navigate('/scan')} />}
       scrollRef={scrollRef}
     >
       <SyncBanners />

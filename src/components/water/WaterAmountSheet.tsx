@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { unitsSchema, waterAmountFormSchema } from '@hoopfed/core';
+import { type Units, unitsSchema, waterAmountFormSchema } from '@hoopfed/core';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
@@ -32,7 +32,7 @@ export function WaterAmountSheet({ onClose }: { onClose(): void }): ReactElement
       <SingleChoiceChips
         label="Unit"
         options={unitsSchema.options}
-        getTitle={(option) => WATER_UNIT_LABELS[option]}
+        getTitle={(option: Units) => WATER_UNIT_LABELS[option]}
         value={unitsField.value}
         onChange={unitsField.onChange}
       />

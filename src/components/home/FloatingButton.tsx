@@ -1,13 +1,18 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui';
+import { Button, type IconName } from '@/components/ui';
 
 const BUTTON_HEIGHT = 56;
 
-export function ScanButton(): ReactElement {
-  return <Button title="Scan" icon="camera" onPress={() => router.navigate('/scan')} style={styles.button} />;
+/** The main action of a tab, for `Screen`'s `floatingAction`. */
+export function FloatingButton(props: {
+  title: string;
+  icon: IconName;
+  label?: string;
+  onPress(): void;
+}): ReactElement {
+  return <Button {...props} style={styles.button} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,32 @@
+import type { DayContext } from '@hoopfed/core';
+import { compact, partition } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import { AdviceLine, HeroCard, Text } from '@/components/ui';
+import { formatCount } from '@/format';
+
+function getWeekAdvice(days: readonly DayContext[]): string {
+  const loads = days.map((day) => day.load);
+  if (loads.includes('back_to_back'))
+    return 'Quick turnaround between games: get carbs and protein in right after the first one.';
+  if (loads.includes('game')) return 'Sit down to a carb-rich meal about three hours before tip-off.';
+  if (loads.includes('practice')) return 'Pack a snack for before practice and plan a full meal after.';
+  return 'Add a game or practice, and your scores and tips will build around it.';
+}
+
+export function WeekSummaryCard({ days }: { days: readonly DayContext[] }): ReactElement {
+  const events = days.flatMap((day) => day.events);
+  const [games, practices] = partition(events, (event) => event.type === 'game');
+  const counts = compact([
+    games.length > 0 && formatCount(games.length, 'game'),
+    practices.length > 0 && formatCount(practices.length, 'practice'),
+  ]);
+  return (
+    <HeroCard>
+      <Text role="heading" aria-level={2} variant="heading">
+        {counts.join(' · ') || 'An open week'}
+      </Text>
+      <AdviceLine text={getWeekAdvice(days)} />
+    </HeroCard>
+  );
+}
