@@ -13,7 +13,7 @@ export type ItemEdit =
   | { type: 'add'; item: MealItem }
   | { type: 'remove'; index: number }
   | { type: 'confirm'; index: number }
-  | { type: 'replace'; index: number; food: Food }
+  | { type: 'replace'; index: number; item: MealItem }
   | { type: 'step'; index: number; direction: 1 | -1 }
   | { type: 'resize'; index: number; grams: number }
   | { type: 'scale'; factor: number }
@@ -31,7 +31,7 @@ function getEquivalentGrams(item: MealItem, food: Food): number {
 }
 
 /** The replaced food becomes the first alternative, so that the replacement is as easy to reverse. */
-function replaceItemFood(item: MealItem, food: Food): MealItem {
+export function replaceItemFood(item: MealItem, food: Food): MealItem {
   if (food.id === item.foodId) return { ...item, isUncertain: false };
   const equivalentGrams = getEquivalentGrams(item, food);
   const ratio = equivalentGrams / food.usualGrams;
@@ -64,7 +64,7 @@ export function applyItemEdit(items: MealItem[], edit: ItemEdit): MealItem[] {
     case 'confirm':
       return updateItem(items, edit.index, (item) => ({ ...item, isUncertain: false }));
     case 'replace':
-      return updateItem(items, edit.index, (item) => replaceItemFood(item, edit.food));
+      return updateItem(items, edit.index, () => edit.item);
     case 'step':
       return updateItem(items, edit.index, (item) =>
         resizeMealItem(item, stepPortion(item.grams, item.portion, edit.direction)),

@@ -8,7 +8,7 @@ const MAX_TITLE_FOOD_COUNT = 3;
 const WEIGHT_UNITS = ['g', 'oz'];
 /** Matches a name that starts with an acronym or a proper noun. */
 const CAPITALIZED_NAME_PATTERN =
-  /^([A-Z]{2}|(American|Brazil|Brussels|Buffalo|Caesar|California|Canadian|Chinese|Cobb|Cuban|Danish|English|French|General|Greek|Hawaiian|Italian|Jamaican|Japanese|Korean|Mexican|Philly|Spanish|Swiss|Thai)\b)/;
+  /^([A-Z]{2}|(American|Asian|Brazil|Brussels|Buffalo|Caesar|California|Canadian|Chinese|Cobb|Cuban|Danish|English|French|General|Greek|Hawaiian|Italian|Jamaican|Japanese|Korean|Mediterranean|Mexican|Mongolian|Philly|Spanish|Swiss|Thai)\b)/;
 
 /** Returns a food's name as it is written in the middle of a sentence. */
 export function formatInlineFoodName(name: string): string {

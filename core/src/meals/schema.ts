@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, instantSchema, LIMITS, localDateSchema, textSchema, timeZoneSchema } from '../common';
 import { foodCategorySchema, foodIdSchema, nutrientsSchema, portionSchema } from '../foods';
-import { mealContextSchema } from '../schedule';
+import { type MealContext, mealContextSchema } from '../schedule';
 
 export const UNREADABLE_PLATE_MESSAGE = "Couldn't read this plate — try again or add items manually";
 export const MAX_ALTERNATIVE_COUNT = 4;
@@ -82,6 +82,17 @@ export const mealSchema = scanInputSchema.extend({
   tip: z.string().max(LIMITS.tipLength).nullable(),
 });
 export type Meal = z.infer<typeof mealSchema>;
+export type ScoredMeal = Meal & {
+  status: 'scored';
+  slot: MealSlot;
+  context: MealContext;
+  fuelScore: number;
+  tip: string;
+};
+
+export function isScoredMeal(meal: Meal): meal is ScoredMeal {
+  return meal.status === 'scored';
+}
 
 /** One use of the daily scan allowance. `id` is the meal's id, and the record outlives the meal. */
 export const scanChargeSchema = z.object({ id: idSchema, profileId: idSchema, localDate: localDateSchema });

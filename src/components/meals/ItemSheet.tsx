@@ -1,0 +1,73 @@
+import { type ItemEdit, type MealItem, replaceItemFood } from '@hoopfed/core';
+import { type ReactElement, useState } from 'react';
+
+import { Icon, RowCard, Sheet, Text } from '@/components/ui';
+import { formatInteger } from '@/format';
+
+import { type FoodAction, FoodList } from '../foods/FoodList';
+import { FoodSearchField, FoodSearchResults } from '../foods/FoodSearch';
+import { AmountForm } from './AmountForm';
+import { useFoodCatalog } from './useFoodCatalog';
+
+interface ItemSheetProps {
+  items: MealItem[];
+  index: number;
+  /** False for the only item of a saved meal, which cannot be empty. */
+  isRemovable: boolean;
+  onEdit(edit: ItemEdit): void;
+  onClose(): void;
+}
+
+/** Replaces, resizes or removes one item. Renders nothing if a sync has removed the item at `index`. */
+export function ItemSheet({ items, index, isRemovable, onEdit, onClose }: ItemSheetProps): ReactElement | null {
+  const catalog = useFoodCatalog();
+  const [query, setQuery] = useState('');
+  const item = items.at(index);
+  if (!item) return null;
+
+  function submitEdit(edit: ItemEdit): void {
+    onEdit(edit);
+    onClose();
+  }
+
+  const isSearching = query.trim() !== '';
+  const replaceAction: FoodAction = {
+    icon: 'swap-horizontal',
+    buildItem: (food) => replaceItemFood(item, food),
+    onSelect: (replacement) => submitEdit({ type: 'replace', index, item: replacement }),
+  };
+
+  return (
+    <Sheet
+      title={item.name}
+      isFullHeight={isSearching}
+      onClose={onClose}
+      header={<FoodSearchField placeholder="Swap for another food" query={query} onChange={setQuery} />}
+    >
+      {isSearching ? (
+        <FoodSearchResults query={query} action={replaceAction} />
+      ) : (
+        <>
+          <FoodList
+            label="Or was it"
+            foods={catalog?.listFoods(item.alternativeFoodIds) ?? []}
+            action={replaceAction}
+          />
+          <AmountForm item={item} onSubmit={(grams) => submitEdit({ type: 'resize', index, grams })} />
+          <Text variant="caption" color="muted" align="center">
+            {formatInteger(item.kcal)} kcal · {formatInteger(item.proteinG)} g protein · {formatInteger(item.carbsG)} g
+            carbs · {formatInteger(item.fatG)} g fat
+          </Text>
+          {isRemovable && (
+            <RowCard
+              title="Remove from this meal"
+              titleColor="error"
+              trailing={<Icon name="trash-can-outline" color="error" />}
+              onPress={() => submitEdit({ type: 'remove', index })}
+            />
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,18 @@
+import type { Macros } from '@hoopfed/core';
+import type { ReactElement } from 'react';
+
+import { ValueColumns } from '@/components/ui';
+import { formatInteger } from '@/format';
+
+export function MacroColumns({ macros }: { macros: Macros }): ReactElement {
+  return (
+    <ValueColumns
+      columns={[
+        { label: 'kcal', value: formatInteger(macros.kcal) },
+        { label: 'Protein', value: `${formatInteger(macros.proteinG)} g` },
+        { label: 'Carbs', value: `${formatInteger(macros.carbsG)} g` },
+        { label: 'Fat', value: `${formatInteger(macros.fatG)} g` },
+      ]}
+    />
+  );
+}

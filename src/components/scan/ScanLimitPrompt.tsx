@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button, StatusView } from '@/components/ui';
+import { navigateBack } from '@/navigation';
+
+import { formatScansLeft } from '../meals/useScansLeft';
+
+export function ScanLimitPrompt(): ReactElement {
+  return (
+    <StatusView
+      art="camera-lock-outline"
+      title={formatScansLeft(0)}
+      message="Keep eating. Your free scans are back at midnight, or go Pro to score every meal and snack."
+    >
+      <Button title="Go Pro for unlimited scans" onPress={() => router.navigate('/paywall')} />
+      <Button title="Not now" variant="text" onPress={navigateBack} />
+    </StatusView>
+  );
+}
