@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { useEntitlementCheck } from '@/components/billing/useEntitlementCheck';
+import { usePrefetchFoodCatalog } from '@/components/meals/useFoodCatalog';
 import { OnboardingFlow } from '@/components/onboarding/OnboardingFlow';
 import { TierCelebration } from '@/components/rank/TierCelebration';
 import { useEventReminders } from '@/components/schedule/useEventReminders';
@@ -57,5 +58,6 @@ function ProfileGuard(): ReactElement {
 function BackgroundTasks(): null {
   useEntitlementCheck();
   useEventReminders();
+  usePrefetchFoodCatalog();
   return null;
 }

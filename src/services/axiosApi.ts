@@ -1,5 +1,5 @@
 import { type ErrorBody, errorBodySchema } from '@hoopfed/core';
-import { type AxiosResponse, create, type CreateAxiosDefaults, isAxiosError } from 'axios';
+import { type AxiosResponse, create, isAxiosError } from 'axios';
 
 import { type Api, ApiError } from './api';
 
@@ -23,8 +23,8 @@ function convertToApiError(response: AxiosResponse | undefined): ApiError {
   return new ApiError(response.status, body, retryAfterSeconds * 1000);
 }
 
-export function createAxiosApi(baseUrl: string, adapter?: CreateAxiosDefaults['adapter']): Api {
-  const client = create({ baseURL: baseUrl, adapter });
+export function createAxiosApi(baseUrl: string): Api {
+  const client = create({ baseURL: baseUrl });
   return {
     baseUrl,
     async sendRequest({ method, path, body, token, timeoutMs = DEFAULT_TIMEOUT_MS }) {
