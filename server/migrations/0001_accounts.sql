@@ -14,6 +14,23 @@ CREATE TABLE sessions (
 );
 CREATE INDEX ON sessions (account_id);
 
+CREATE TABLE email_codes (
+  challenge_hash bytea PRIMARY KEY,
+  purpose text NOT NULL CHECK (purpose IN ('sign_up', 'password_reset')),
+  email text NOT NULL,
+  code_hash bytea NOT NULL,
+  -- The password of the sign-up that requested the code. Null for a password reset.
+  password_hash text,
+  attempt_count integer NOT NULL DEFAULT 0,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON email_codes (email);
+
+CREATE TABLE apple_nonces (
+  nonce_hash bytea PRIMARY KEY,
+  expires_at timestamptz NOT NULL
+);
+
 -- The layout that rate-limiter-flexible requires.
 CREATE TABLE rate_limits (
   key varchar(255) PRIMARY KEY,

@@ -9,6 +9,9 @@ import { createApp } from '../../server/src/app';
 import { runPlayerTransaction, updateProfile } from '../../server/src/sync/playerTransaction';
 import { createBackendFakes } from './fakes';
 
+/** The part of @hono/node-server's bindings from which the server reads the client's IP address. */
+export const LOOPBACK_BINDINGS = { incoming: { socket: { remoteAddress: '127.0.0.1' } } };
+
 /** Starts the real server, without a socket, on a temporary PostgreSQL database. */
 export async function startRealBackend(overrides = {}) {
   const temporaryDatabase = await createTemporaryDatabase();
@@ -24,7 +27,7 @@ export async function startRealBackend(overrides = {}) {
     dependencies,
     database,
     databaseUrl: temporaryDatabase.url,
-    fetch: async (path, init) => app.request(path, init),
+    fetch: async (path, init) => app.request(path, init, LOOPBACK_BINDINGS),
     /** Creates an account without a password or a profile, and returns its session. */
     async createAccount() {
       const accountId = randomUUID();

@@ -18,6 +18,10 @@ export interface ActiveSession {
   revision: number;
 }
 
+export function generateToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
 export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
 }
@@ -28,7 +32,7 @@ function getSessionExpiry(now: Date): Date {
 
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(database: Queryable, accountId: string, now: Date): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = generateToken();
   await queryRows(database, 'INSERT INTO sessions (token_hash, account_id, expires_at) VALUES ($1, $2, $3)', [
     hashToken(token),
     accountId,
@@ -55,4 +59,12 @@ export async function resumeSession(database: Queryable, token: string, now: Dat
     ]);
   }
   return session;
+}
+
+export async function revokeSession(database: Queryable, token: string): Promise<void> {
+  await queryRows(database, 'DELETE FROM sessions WHERE token_hash = $1', [hashToken(token)]);
+}
+
+export async function revokeAccountSessions(database: Queryable, accountId: string): Promise<void> {
+  await queryRows(database, 'DELETE FROM sessions WHERE account_id = $1', [accountId]);
 }

@@ -1,5 +1,5 @@
 import { DomainError } from '@hoopfed/core';
-import type { MiddlewareHandler } from 'hono';
+import type { Context, MiddlewareHandler } from 'hono';
 
 import { resumeSession } from '../accounts/sessions';
 import type { AppDependencies } from '../dependencies';
@@ -11,9 +11,13 @@ export function createUnauthorizedError(): DomainError {
   return new DomainError('unauthorized', 'Sign in again to continue.');
 }
 
+export function getBearerToken(context: Context): string | undefined {
+  return context.req.header('Authorization')?.match(BEARER_PATTERN)?.[1];
+}
+
 export function requireSession({ database, clock }: AppDependencies): MiddlewareHandler<AppEnvironment> {
   return async (context, next) => {
-    const token = context.req.header('Authorization')?.match(BEARER_PATTERN)?.[1];
+    const token = getBearerToken(context);
     const session = token && (await resumeSession(database, token, clock.getNow()));
     if (!session) throw createUnauthorizedError();
     context.set('session', session);

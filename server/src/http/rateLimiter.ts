@@ -8,6 +8,8 @@ import type { Database } from '../database/pool';
 export interface RateLimiter {
   /** Counts one request by `subject`, and throws `rate_limited` past the limit. */
   countRequest(limitName: RateLimitName, subject: string): Promise<void>;
+  /** Reverses one `countRequest`. */
+  refundRequest(limitName: RateLimitName, subject: string): Promise<void>;
   resetCount(limitName: RateLimitName, subject: string): Promise<void>;
 }
 
@@ -47,6 +49,9 @@ export function createRateLimiter(database: Database): RateLimiter {
       } catch (rejection) {
         throw rejection instanceof RateLimiterRes ? createRateLimitError(rejection.msBeforeNext) : rejection;
       }
+    },
+    async refundRequest(limitName, subject) {
+      await limiters[limitName].reward(hashSubject(subject));
     },
     async resetCount(limitName, subject) {
       await limiters[limitName].delete(hashSubject(subject));
