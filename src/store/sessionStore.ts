@@ -40,14 +40,14 @@ export class SessionStore {
     await this.openPlayerStore(session);
   }
 
-  /** Removes the account's token, records, outbox, photos and reminders from the phone. */
-  async signOut(): Promise<void> {
-    const { playerStore } = this.state.getState();
+  /** Removes the account's token, records, outbox, photos and reminders from the phone, also after a 401 closed `playerStore`. */
+  async signOut(playerStore = this.state.getState().playerStore): Promise<void> {
     if (!playerStore) return;
     const { api, notifier } = this.services;
     // Sign-out must work offline. A token that is not revoked expires unused.
     api.sendRequest({ method: 'POST', path: '/auth/logout', token: playerStore.session.token }).catch(noop);
     await this.closePlayerStore(playerStore, null);
+    this.state.setState({ expiredAccount: null });
     await playerStore.deleteLocalData();
     const reminders = await notifier.listScheduled();
     await Promise.all(reminders.map((reminder) => notifier.cancel(reminder.id)));
