@@ -40,7 +40,7 @@ export function LabeledBar({ label, valueText, ...barProps }: ProgressBarProps &
   const styles = useStyles();
   return (
     <View style={styles.labeled}>
-      <Row isSpread aria-hidden>
+      <Row aria-hidden>
         <Text variant="caption" color="muted" style={styles.label}>
           {label}
         </Text>
@@ -55,5 +55,5 @@ const useStyles = createStyleHook((colors) => ({
   track: { height: 7, borderRadius: 4, backgroundColor: colors.line, overflow: 'hidden' },
   fill: { height: '100%', borderRadius: 4 },
   labeled: { gap: 3 },
-  label: { flexShrink: 1 },
+  label: { flex: 1 },
 }));
