@@ -10,7 +10,11 @@ async function downloadFile(uri: string, fileName: string): Promise<void> {
 /** Desktop browsers have no share sheet, so everything is downloaded. */
 export const browserSharing: Sharing = {
   shareImage: downloadFile,
-  shareFile: (content, fileName, mimeType) =>
-    downloadFile(URL.createObjectURL(new Blob([content], { type: mimeType })), fileName),
-  shareText: (text, title) => browserSharing.shareFile(text, `${title}.txt`, 'text/plain'),
+  async shareDownload({ url, headers }, fileName) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) throw new Error(`GET ${url} responded with status ${response.status}`);
+    await downloadFile(URL.createObjectURL(await response.blob()), fileName);
+  },
+  shareText: (text, title) =>
+    downloadFile(URL.createObjectURL(new Blob([text], { type: 'text/plain' })), `${title}.txt`),
 };

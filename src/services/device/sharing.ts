@@ -10,10 +10,8 @@ export const deviceSharing: Sharing = {
     await new File(pngUri).copy(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' });
   },
-  async shareFile(content, fileName, mimeType) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    file.write(content);
+  async shareDownload({ url, headers }, fileName, mimeType) {
+    const file = await File.downloadFileAsync(url, new File(Paths.cache, fileName), { headers, idempotent: true });
     await shareAsync(file.uri, { mimeType });
   },
   async shareText(text, title) {

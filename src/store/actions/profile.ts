@@ -2,12 +2,15 @@ import {
   applyProfileUpdate,
   buildAthleteSnapshot,
   type Profile,
+  type ProfileInput,
   type ProfileUpdate,
   requiresRescoring,
 } from '@hoopfed/core';
 
 import type { RecordChange } from '../outbox';
 import type { PlayerStore } from '../playerStore';
+
+export type OnboardingAnswers = Omit<ProfileInput, 'timeZone' | 'remindersEnabled'>;
 
 function buildSnapshotChanges(store: PlayerStore, profile: Profile): RecordChange[] {
   const { clock, createId } = store.services;
@@ -17,6 +20,11 @@ function buildSnapshotChanges(store: PlayerStore, profile: Profile): RecordChang
     { type: 'insert', kind: 'athleteSnapshots', record: snapshot },
     { type: 'update', kind: 'athleteSnapshots', id: snapshot.id, fields: snapshot },
   ];
+}
+
+export function createProfile(store: PlayerStore, answers: OnboardingAnswers): Promise<Profile> {
+  const input: ProfileInput = { ...answers, timeZone: store.services.clock.getTimeZone(), remindersEnabled: true };
+  return store.sendAndSync({ method: 'POST', path: '/profile', body: input });
 }
 
 /** Rejects with a `DomainError` for an invalid birth date. Pass only the changed fields. */

@@ -27,7 +27,7 @@ export function renderApp(phone, initialUrl = '/', serviceOverrides = {}) {
     ...phone.services,
     sharing: {
       shareImage: jest.fn(async () => {}),
-      shareFile: jest.fn(async () => {}),
+      shareDownload: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
     },
     reminders: null,

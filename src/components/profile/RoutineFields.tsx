@@ -1,0 +1,100 @@
+import {
+  DAYS_PER_WEEK,
+  DIETARY_NEED_LABELS,
+  DIETARY_NEEDS,
+  getArchetype,
+  type Goal,
+  GOAL_LABELS,
+  GOALS,
+  WEEKDAY_NAMES,
+} from '@hoopfed/core';
+import { range, without } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import { Card, GroupLabel, type IconName, MultiChoiceChips, Text } from '@/components/ui';
+
+import { OptionCards } from './OptionCards';
+import { useProfileField } from './useProfileField';
+
+const DAY_INDEXES = range(DAYS_PER_WEEK);
+
+const GOAL_ICONS: Record<Goal, IconName> = {
+  endurance: 'timer-outline',
+  explosiveness: 'lightning-bolt',
+  strength: 'dumbbell',
+  recovery: 'heart-pulse',
+  skills: 'bullseye-arrow',
+};
+
+/** Goals, training days and dietary needs. The form's position must already be set. */
+export function RoutineFields(): ReactElement {
+  const trainingDays = useProfileField('trainingDays');
+  const dietaryNeeds = useProfileField('dietaryNeeds');
+  return (
+    <>
+      <GoalFields />
+      <GroupLabel text="Days you usually train" />
+      <Card>
+        <MultiChoiceChips
+          label="Days you usually train"
+          options={DAY_INDEXES}
+          getTitle={(dayIndex) => WEEKDAY_NAMES[dayIndex].slice(0, 3)}
+          value={trainingDays.value}
+          onChange={(selectedDays) => trainingDays.onChange([...selectedDays].sort((first, second) => first - second))}
+        />
+      </Card>
+      <GroupLabel text="Dietary needs" />
+      <Card>
+        <MultiChoiceChips
+          label="Dietary needs"
+          options={DIETARY_NEEDS}
+          getTitle={(need) => DIETARY_NEED_LABELS[need]}
+          value={dietaryNeeds.value}
+          onChange={dietaryNeeds.onChange}
+        />
+        <Text variant="caption" color="muted">
+          Tips and meal plans stick to foods that fit. Skip this if you eat everything.
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+function GoalFields(): ReactElement {
+  const position = useProfileField('position').value;
+  const goals = useProfileField('goals');
+  const mainGoal = goals.value.at(0);
+  const otherGoals = goals.value.slice(1);
+  const options = GOALS.map((goal) => ({
+    value: goal,
+    title: GOAL_LABELS[goal],
+    description: `On your card: ${getArchetype(position, goal)}`,
+    icon: GOAL_ICONS[goal],
+  }));
+  return (
+    <>
+      <GroupLabel text="Main goal" />
+      <OptionCards
+        label="Main goal"
+        options={options}
+        value={mainGoal}
+        error={goals.error}
+        onChange={(goal) => goals.onChange([goal, ...without(otherGoals, goal)])}
+      />
+      {mainGoal && (
+        <>
+          <GroupLabel text="Also working on" />
+          <Card>
+            <MultiChoiceChips
+              label="Also working on"
+              options={without(GOALS, mainGoal)}
+              getTitle={(goal) => GOAL_LABELS[goal]}
+              value={otherGoals}
+              onChange={(selectedGoals) => goals.onChange([mainGoal, ...selectedGoals])}
+            />
+          </Card>
+        </>
+      )}
+    </>
+  );
+}
