@@ -6,11 +6,23 @@ import { createStyleHook, FONTS, useColors } from '@/theme';
 
 import { Field, type FieldProps, useInputStyle } from './Field';
 
-type TextFieldProps = FieldProps & Omit<TextInputProps, 'style'> & { ref?: Ref<TextInput> };
+type TextFieldProps = FieldProps &
+  Omit<TextInputProps, 'style'> & {
+    /** Marks the input as invalid when its message appears elsewhere. */
+    hasError?: boolean;
+    ref?: Ref<TextInput>;
+  };
 
-export function TextField({ label, error, hint, style, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  error,
+  hasError = Boolean(error),
+  hint,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const colors = useColors();
-  const inputStyle = [useInputStyle(Boolean(error)), useStyles().text];
+  const inputStyle = [useInputStyle(hasError), useStyles().text];
   return (
     <Field label={label} error={error} hint={hint} style={style}>
       <TextInput
