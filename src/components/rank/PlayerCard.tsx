@@ -27,7 +27,7 @@ export function PlayerCard({ profile, maxHeight = Infinity }: PlayerCardProps): 
   const { tier, handle, position, level, archetype, xp } = profile;
   const maxWidth = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * SPACING.inset);
   const scale = Math.min(maxWidth / CARD_LAYOUT.width, maxHeight / CARD_LAYOUT.height);
-  const { accent, glow, base } = TIER_PALETTES[tier];
+  const { accent, glow } = TIER_PALETTES[tier];
   const shape = {
     width: CARD_LAYOUT.width * scale,
     height: CARD_LAYOUT.height * scale,
@@ -40,7 +40,7 @@ export function PlayerCard({ profile, maxHeight = Infinity }: PlayerCardProps): 
       accessible
       role="img"
       aria-label={`${TIERS[tier].name} card: ${details.join(', ')}`}
-      style={[styles.card, shape, { backgroundColor: base, boxShadow: `0 6px ${12 + 3 * tier}px ${glow}99` }]}
+      style={[styles.card, shape, { boxShadow: `0 6px ${12 + 3 * tier}px ${glow}99` }]}
     >
       <CardScaleContext value={scale}>
         <View style={[styles.clip, shape]}>

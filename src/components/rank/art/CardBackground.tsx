@@ -77,7 +77,7 @@ export const CardBackground = memo(function CardBackground({ tier }: { tier: num
         CORNER_TRANSFORMS.map((transform) => (
           <Path key={transform} d={CORNER_PATH} transform={transform} fill={metal} />
         ))}
-      <Frame inset={frameWidth / 2} stroke={metal} strokeWidth={frameWidth} />
+      <Frame inset={0} stroke={metal} strokeWidth={2 * frameWidth} />
     </Svg>
   );
 });

@@ -40,6 +40,7 @@ const SCATTERED_STARS = [
 ];
 
 const FACET_SIZE = 50;
+const FACET_COLORS = ['#FF2FB3', '#00C8FF', '#2F55FF', '#8A2FFF'];
 
 /** Offsets each grid vertex by a fixed pseudo-random amount, so that the facets are irregular. */
 function formatFacetVertex(column: number, row: number): string {
@@ -53,7 +54,7 @@ const FACETS = range(-1, 8).flatMap((row) =>
     const diagonal = `M${formatFacetVertex(column + 1, row)}L${formatFacetVertex(column, row + 1)}`;
     return [0, 1].map((side) => ({
       path: `${diagonal}L${formatFacetVertex(column + side, row + side)}Z`,
-      colorIndex: Math.floor((row + column + side + 2) / 2),
+      color: FACET_COLORS[Math.floor((row + column + side + 2) / 2) % FACET_COLORS.length],
       opacity: 0.04 + 0.5 * Math.sin(column * 3.7 + row * 8.3 + side * 1.9) ** 4,
     }));
   }),
@@ -106,8 +107,8 @@ function StarTexture({ palette }: TextureProps): ReactElement {
 function PrismTexture({ palette }: TextureProps): ReactElement {
   return (
     <G stroke={palette.accent} strokeOpacity={0.16} strokeWidth={0.6}>
-      {FACETS.map(({ path, colorIndex, opacity }) => (
-        <Path key={path} d={path} fill={palette.metal[colorIndex % palette.metal.length]} fillOpacity={opacity} />
+      {FACETS.map(({ path, color, opacity }) => (
+        <Path key={path} d={path} fill={color} fillOpacity={opacity} />
       ))}
     </G>
   );

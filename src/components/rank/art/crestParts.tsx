@@ -29,6 +29,8 @@ const BODY_PATHS = {
 const BALL_SEAMS_PATH = 'M-20 0H20M0 -20V20M-14 -14.3Q-3 0 -14 14.3M14 -14.3Q3 0 14 14.3';
 const LEAF_PATH = 'M0 0Q-5.5 -7 0 -16Q5.5 -7 0 0Z';
 const FEATHER_ANGLE_STEP = 16;
+const FEATHER_TIP_RISE = 9;
+const WING_WIDTH = 41.5;
 
 function Mirrored({ children }: { children: ReactNode }): ReactElement {
   return (
@@ -109,30 +111,32 @@ export function Fins({ paint }: PaintProps): ReactElement {
 }
 
 interface WingsProps extends PaintProps {
-  featherCount: number;
-  /** The length and rotation of the top feather. Each one below it is shorter and rotated further clockwise. */
-  length: number;
-  angle: number;
+  /** One fill per feather, from the top. */
+  featherFills: readonly string[];
+  /** The rotation of the top feather in degrees. */
+  topAngle: number;
 }
 
-export function Wings({ paint, featherCount, length, angle }: WingsProps): ReactElement {
-  return (
-    <Mirrored>
-      {range(featherCount)
-        .reverse()
-        .map((index) => {
-          const tipX = length * 0.87 ** index;
-          return (
-            <MetalPath
-              key={index}
-              paint={paint}
-              d={`M0 -4Q${tipX * 0.6} -1 ${tipX} -9Q${tipX * 0.92} 9 0 5Z`}
-              transform={`translate(16 ${8 + 2 * index}) rotate(${angle + FEATHER_ANGLE_STEP * index})`}
-            />
-          );
-        })}
-    </Mirrored>
-  );
+/** Returns the length at which a feather's tip lies on the wing's outline, which stays inside the view box. */
+function getFeatherLength(index: number, angleDegrees: number): number {
+  const angle = (angleDegrees * Math.PI) / 180;
+  const tipX = WING_WIDTH - 0.6 * index ** 2;
+  return (tipX - FEATHER_TIP_RISE * Math.sin(angle)) / Math.cos(angle);
+}
+
+export function Wings({ paint, featherFills, topAngle }: WingsProps): ReactElement {
+  const feathers = featherFills.map((fill, index) => {
+    const angle = topAngle + FEATHER_ANGLE_STEP * index;
+    const length = getFeatherLength(index, angle);
+    const upperEdge = `M0 -4Q${length * 0.6} -1 ${length} ${-FEATHER_TIP_RISE}`;
+    return (
+      <G key={index} transform={`translate(16 ${8 + 2 * index}) rotate(${angle})`}>
+        <MetalPath paint={{ ...paint, metal: fill }} d={`${upperEdge}Q${length * 0.92} 9 0 5Z`} />
+        <Path d={`${upperEdge}Q${length * 0.75} 3 0 0Z`} fill="#FFFFFF" fillOpacity={0.42} />
+      </G>
+    );
+  });
+  return <Mirrored>{feathers.reverse()}</Mirrored>;
 }
 
 export function Laurel({ paint }: PaintProps): ReactElement {

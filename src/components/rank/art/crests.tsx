@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle } from 'react-native-svg';
+import { Circle, G } from 'react-native-svg';
 
 import {
   BeveledStar,
@@ -16,11 +16,10 @@ import {
   Wings,
 } from './crestParts';
 
+const SPECTRUM_COLORS = ['#5CF2FF', '#6FB4FF', '#A48BFF', '#E683FF', '#FF7DC0', '#FFA968', '#FFEB7A'];
 const APEX_SPARKLES = [
-  [-11, -8, 7],
-  [44, 36, 5],
-  [-47, 32, 3.5],
-  [31, -52, 4],
+  [17, -24, 8],
+  [-25, 23, 6],
 ];
 
 function RookieCrest({ paint }: PaintProps): ReactElement {
@@ -64,7 +63,7 @@ function SixthManCrest({ paint }: PaintProps): ReactElement {
 function PlaymakerCrest({ paint }: PaintProps): ReactElement {
   return (
     <>
-      <Wings paint={paint} featherCount={5} length={54} angle={-30} />
+      <Wings paint={paint} featherFills={Array(5).fill(paint.metal)} topAngle={-30} />
       <Body paint={paint} shape="notchedShield" hasInlay transform="translate(0 9) scale(0.86)">
         <SolidBall paint={paint} transform="translate(0 -1) scale(1.08)" />
       </Body>
@@ -92,7 +91,7 @@ function AllStarCrest({ paint }: PaintProps): ReactElement {
   return (
     <>
       <Circle cy={-2} r={44} fill={paint.enamel} stroke={paint.metal} strokeWidth={2.5} />
-      <Wings paint={paint} featherCount={6} length={63} angle={-41} />
+      <Wings paint={paint} featherFills={Array(6).fill(paint.metal)} topAngle={-41} />
       <BeveledStar paint={paint} pointCount={5} outerRadius={54} innerRadius={26} transform="translate(0 -4)" />
       <Body paint={paint} shape="disc" transform="translate(0 -3) scale(0.62)">
         <SolidBall paint={paint} transform="scale(1.35)" />
@@ -105,10 +104,12 @@ function AllStarCrest({ paint }: PaintProps): ReactElement {
 function ApexCrest({ paint }: PaintProps): ReactElement {
   return (
     <>
-      <BeveledStar paint={paint} pointCount={16} outerRadius={56} innerRadius={34} transform="translate(0 3)" />
-      <Circle cy={-8} r={46} fill={paint.outline} stroke={paint.metal} strokeWidth={1.2} />
-      <Wings paint={paint} featherCount={7} length={72} angle={-50} />
-      <Wings paint={paint} featherCount={6} length={48} angle={-50} />
+      <BeveledStar paint={paint} pointCount={16} outerRadius={46} innerRadius={26} transform="translate(0 13)" />
+      <Circle cy={-14} r={38} fill={paint.enamel} stroke={paint.metal} strokeWidth={1.6} />
+      <Wings paint={paint} featherFills={SPECTRUM_COLORS} topAngle={-50} />
+      <G transform="translate(0 3) scale(0.7)">
+        <Wings paint={paint} featherFills={Array(7).fill(paint.accent)} topAngle={-46} />
+      </G>
       <Crown paint={paint} />
       <Body paint={paint} shape="gem" hasInlay transform="translate(0 7) scale(0.78)">
         <SolidBall paint={paint} transform="translate(0 -3) scale(1.14)" />

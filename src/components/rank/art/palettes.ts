@@ -29,7 +29,7 @@ export const TIER_PALETTES: readonly TierPalette[] = [
   {
     metal: ['#7DF9FF', '#A99BFF', '#FF8AD8', '#FFB36B', '#FFF7B0', '#7DFFCF'],
     accent: '#E4FCFF',
-    glow: '#2B1D6B',
+    glow: '#22155E',
     base: '#030209',
   },
 ];

@@ -1,0 +1,163 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  BOX_SCORE_FIELDS,
+  buildGameFormValues,
+  createGameFormSchema,
+  type GameDraft,
+  type GameFormResult,
+  getSeason,
+  XP_POINTS,
+} from '@hoopfed/core';
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import {
+  Button,
+  Card,
+  DateTimeField,
+  FormTextField,
+  requestConfirmation,
+  Screen,
+  showErrorToast,
+  showToast,
+  Text,
+} from '@/components/ui';
+import { playSuccessHaptic } from '@/haptics';
+import { useToday } from '@/hooks/useClock';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { navigateBack } from '@/navigation';
+import { deleteGame, saveGame } from '@/store/actions/games';
+import { usePlayerStore } from '@/store/hooks';
+
+import { OfflineBanner } from '../sync/SyncBanners';
+import { BoxScoreFields } from './BoxScoreFields';
+import { BoxScoreWarningBanner } from './BoxScoreWarningBanner';
+
+interface GameFormProps {
+  mode: 'create' | 'edit';
+  draft: GameDraft;
+  /** Shown above the fields. */
+  children?: ReactNode;
+}
+
+export function GameForm({ mode, draft, children }: GameFormProps): ReactElement {
+  const store = usePlayerStore();
+  const today = useToday();
+  const form = useForm({
+    resolver: zodResolver(createGameFormSchema(today)),
+    defaultValues: buildGameFormValues(draft),
+    mode: 'onBlur',
+  });
+  const { isDirty, isSubmitting } = form.formState;
+  const disableDiscardGuard = useDiscardGuard(isDirty);
+  const hasWriteStarted = useRef(false);
+  const isNew = mode === 'create';
+
+  /** Runs at most one successful write per form, however often a button is tapped. */
+  async function commitWrite(write: () => Promise<void>, onSuccess: () => void): Promise<void> {
+    if (hasWriteStarted.current) return;
+    hasWriteStarted.current = true;
+    try {
+      await write();
+    } catch (error) {
+      hasWriteStarted.current = false;
+      showErrorToast(error);
+      return;
+    }
+    Keyboard.dismiss();
+    disableDiscardGuard();
+    onSuccess();
+  }
+
+  async function submitGame(fields: GameFormResult): Promise<void> {
+    if (BOX_SCORE_FIELDS.every((name) => form.getValues(name) === '')) {
+      form.setError('pts', { message: 'Add your numbers first. Blank boxes count as 0.' }, { shouldFocus: true });
+      return;
+    }
+    await commitWrite(
+      () => saveGame(store, { ...fields, id: draft.id, eventId: draft.eventId }),
+      () => {
+        playSuccessHaptic();
+        showToast(isNew ? `Game saved. +${XP_POINTS.game} XP` : 'Box score updated.');
+        router.dismissTo({ pathname: '/stats', params: { season: getSeason(fields.playedOn) } });
+      },
+    );
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this game?',
+      message: `It comes off your Stat Card, and you give back its ${XP_POINTS.game} XP.`,
+      confirmTitle: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await commitWrite(
+      () => deleteGame(store, draft.id),
+      () => {
+        showToast('Game deleted.');
+        navigateBack();
+      },
+    );
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title={isNew ? 'Log box score' : 'Edit box score'}
+        actions={isNew ? [] : [{ icon: 'trash-can-outline', label: 'Delete game', onPress: confirmDeletion }]}
+        footer={
+          <>
+            <BoxScoreWarningBanner />
+            <Button
+              title={isNew ? `Save game · +${XP_POINTS.game} XP` : 'Save changes'}
+              isLoading={isSubmitting}
+              onPress={() => form.handleSubmit(submitGame)()}
+            />
+          </>
+        }
+      >
+        <OfflineBanner message="This game is saved here and syncs later." />
+        {children}
+        <BoxScoreFields />
+        <Card style={styles.details}>
+          <Controller
+            control={form.control}
+            name="playedOn"
+            render={({ field, fieldState }) => (
+              <DateTimeField
+                label="Game date"
+                mode="date"
+                value={field.value}
+                onChange={field.onChange}
+                maximumDate={today}
+                error={fieldState.error?.message}
+                style={styles.detailField}
+              />
+            )}
+          />
+          <FormTextField
+            control={form.control}
+            name="opponent"
+            label="Opponent"
+            placeholder="Optional"
+            autoCapitalize="words"
+            autoCorrect={false}
+            returnKeyType="done"
+            style={styles.detailField}
+          />
+        </Card>
+        <Text variant="caption" color="muted" align="center">
+          Stats are self-reported.
+        </Text>
+      </Screen>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flexDirection: 'row', flexWrap: 'wrap' },
+  detailField: { flexGrow: 1, flexBasis: 160 },
+});

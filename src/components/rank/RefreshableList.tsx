@@ -1,0 +1,43 @@
+import { type ReactElement, useState } from 'react';
+import { FlatList, type FlatListProps, RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING, useColors } from '@/theme';
+
+interface RefreshableListProps<Item> extends Omit<FlatListProps<Item>, 'onRefresh'> {
+  onRefresh(): Promise<unknown>;
+}
+
+/** A virtualized list with the padding and pull to refresh of a `Screen`, for one that is not scrollable itself. */
+export function RefreshableList<Item>({ onRefresh, ...listProps }: RefreshableListProps<Item>): ReactElement {
+  const { brandFill } = useColors();
+  const insets = useSafeAreaInsets();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    await onRefresh().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <FlatList
+      {...listProps}
+      ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponentStyle={styles.header}
+      contentContainerStyle={[styles.content, { paddingBottom: SPACING.inset + insets.bottom }]}
+      refreshControl={
+        <RefreshControl refreshing={isRefreshing} onRefresh={refreshList} tintColor={brandFill} colors={[brandFill]} />
+      }
+    />
+  );
+}
+
+function RowSeparator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: SPACING.gutter },
+  header: { gap: SPACING.gap, marginBottom: SPACING.gap },
+  separator: { height: SPACING.gap },
+});
