@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+
+/** A consistent 20-point box score. */
+export function buildGameInput(fields = {}) {
+  return {
+    id: randomUUID(),
+    eventId: null,
+    opponent: 'Northside',
+    playedOn: '2027-01-12',
+    minutes: 30,
+    pts: 20,
+    reb: 5,
+    ast: 6,
+    fgm: 7,
+    fga: 15,
+    tpm: 2,
+    tpa: 5,
+    ftm: 4,
+    fta: 5,
+    ...fields,
+  };
+}
+
+export function logGame(player, fields) {
+  return player.request('POST', '/games', buildGameInput(fields));
+}
