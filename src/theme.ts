@@ -74,6 +74,7 @@ export const FONTS = {
 export const TEXT_VARIANTS = {
   display: { fontFamily: FONTS.display, fontSize: 44, lineHeight: 50 },
   title: { fontFamily: FONTS.display, fontSize: 28, lineHeight: 34 },
+  button: { fontFamily: FONTS.display, fontSize: 24, lineHeight: 28 },
   heading: { fontFamily: FONTS.display, fontSize: 22, lineHeight: 27 },
   subheading: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 23 },
   strong: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 21 },

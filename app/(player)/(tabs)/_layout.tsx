@@ -13,6 +13,8 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'card', title: 'Card', icon: 'card-account-details' },
 ];
 const TAB_BAR_HEIGHT = 58;
+/** Overrides the tab's padding, which truncates "Schedule" on a 320 px screen. */
+const TAB_LABEL_WIDTH = 62;
 
 export default function TabsLayout(): ReactElement {
   const colors = useColors();
@@ -25,7 +27,13 @@ export default function TabsLayout(): ReactElement {
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontFamily: FONTS.semibold, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
+        tabBarLabelStyle: {
+          fontFamily: FONTS.semibold,
+          fontWeight: 'normal',
+          fontSize: 12,
+          lineHeight: 16,
+          minWidth: TAB_LABEL_WIDTH,
+        },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           backgroundColor: colors.card,

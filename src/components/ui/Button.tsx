@@ -51,7 +51,7 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isLoading && <Icon name={icon} color={foreground} size={isLarge ? 22 : 18} />}
-      <Text variant={isLarge ? 'heading' : 'strong'} color={foreground} align="center" style={styles.title}>
+      <Text variant={isLarge ? 'button' : 'strong'} color={foreground} align="center" style={styles.title}>
         {title}
       </Text>
     </Touchable>
