@@ -28,5 +28,5 @@ export async function startFakeModelServer(createReply, { timeoutMs = 30_000 } =
     server.closeAllConnections();
   });
   const baseUrl = `http://127.0.0.1:${server.address().port}`;
-  return { requests, modelServer: createModelServer({ baseUrl, model: 'test-model', timeoutMs }) };
+  return { requests, baseUrl, modelServer: createModelServer({ baseUrl, model: 'test-model', timeoutMs }) };
 }

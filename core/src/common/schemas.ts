@@ -5,7 +5,7 @@ import { LIMITS } from './limits';
 
 const SUPPORTED_YEAR_PATTERN = /^(19|20)\d\d-/;
 const UNSUPPORTED_YEAR_MESSAGE = 'Pick a date between 1900 and 2099.';
-const TIME_ZONE_NAME_PATTERN = /^[A-Za-z][\w+\-/]{0,63}$/;
+const TIME_ZONE_NAME_PATTERN = /^[A-Z][\w+\-/]{0,63}$/;
 /** Matches text without control characters or unpaired surrogates, which PostgreSQL cannot store. */
 const PRINTABLE_TEXT_PATTERN = /^[^\p{Cc}\p{Cs}]*$/u;
 
