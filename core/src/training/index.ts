@@ -5,4 +5,5 @@ export * from './drillTimer';
 export * from './labels';
 export * from './plan';
 export * from './requests';
+export * from './sessionProgress';
 export * from './setup';
