@@ -169,7 +169,7 @@ export const NO_HOOP_DEFENSE_DRILLS: DrillDefinition[] = [
       'Throw your near leg and arm over the top of the shoe.',
       'Pull your hips through and take one slide.',
     ],
-    cues: ['Get thin', 'Foot first, then hips'],
+    cues: ['Get narrow', 'Foot first, then hips'],
     mistake: 'Leaning into the screen with your chest.',
     easier: 'Walk it upright.',
     harder: 'Take two slides into it.',

@@ -416,7 +416,7 @@ export const STRENGTH_DRILLS: DrillDefinition[] = [
     steps: ['Step wide and sit into that hip.', 'Push back to standing in one move.'],
     cues: ['Other leg straight', 'Toes forward'],
     mistake: 'Letting your knee drift past your foot.',
-    easier: 'Drop the weight.',
+    easier: 'Do it with empty hands.',
     harder: 'Push back to a one-leg balance.',
   },
   {
@@ -433,7 +433,7 @@ export const STRENGTH_DRILLS: DrillDefinition[] = [
     steps: ['Put one whole foot on the bench and stand up on it.', 'Drive the other knee high.', 'Step down slowly.'],
     cues: ['Top leg does the work', 'Finish tall'],
     mistake: 'Springing off the bottom foot.',
-    easier: 'Drop the weights.',
+    easier: 'Do it with empty hands.',
     harder: 'Take three seconds to step down.',
   },
   {
@@ -450,7 +450,7 @@ export const STRENGTH_DRILLS: DrillDefinition[] = [
     steps: ['Drive your hips up level with your knees.', 'Squeeze for a second and lower.'],
     cues: ['Chin tucked', 'Shins upright at the top'],
     mistake: 'Arching your back to get higher.',
-    easier: 'Drop the weight.',
+    easier: 'Leave out the dumbbell.',
     harder: 'Use one leg.',
   },
   {

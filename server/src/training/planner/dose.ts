@@ -1,5 +1,5 @@
 import type { Drill, Level, WeekPhase } from '@hoopfed/core';
-import { range, uniqBy } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
 import type { AmountRange, LibraryDrill, ShotRange } from '../../../data/drills';
 
@@ -65,14 +65,16 @@ function prescribeSet(drill: LibraryDrill, level: Level, phase: WeekPhase): SetP
 
 /** Lists the allowed set counts of `drill` with their durations, shortest first. `level` must be in `drill.levels`. */
 export function listPrescriptions(drill: LibraryDrill, level: Level, phase: WeekPhase): Prescription[] {
-  const { workSeconds, jumpCount, ...amount } = prescribeSet(drill, level, phase);
+  const { reps, repUnit, seconds, workSeconds, jumpCount } = prescribeSet(drill, level, phase);
   const { sets: nominalSets, restSeconds } = drill.dose;
   const prescriptions = range(nominalSets - 1, nominalSets + 2).map((sets) => ({
-    ...amount,
     sets,
+    reps,
+    repUnit,
+    seconds,
     restSeconds,
     minutes: Math.round((SETUP_SECONDS + sets * workSeconds + (sets - 1) * restSeconds) / MINUTE_SECONDS),
     jumpCount: sets * jumpCount,
   }));
-  return uniqBy(prescriptions, ({ minutes }) => minutes).filter(({ minutes }) => minutes <= MAX_DRILL_MINUTES);
+  return prescriptions.filter(({ minutes }) => minutes <= MAX_DRILL_MINUTES);
 }

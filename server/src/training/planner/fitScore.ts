@@ -6,8 +6,8 @@ import { POSITION_PROFILES } from './positions';
 import { isOnCourt } from './weekRules';
 
 const FIT_SCORES = {
-  positionGroup: 3,
-  secondaryGroup: 1.5,
+  positionGroup: 5,
+  secondaryGroup: 3,
   preferredTopic: 1,
   levelSpecific: 2.5,
   /** Replaces `levelSpecific` when the player's level is the highest of a foundation drill. */

@@ -1,6 +1,7 @@
 import { ADULT_AGE } from '@hoopfed/core';
 import { compact } from 'es-toolkit';
 
+import { isGameDay } from './calendar';
 import type { WeekContext } from './context';
 import { isCompleted, listDayIndexes } from './drafts';
 import type { WeekLayout } from './layout';
@@ -53,6 +54,12 @@ function explainSessionCount(
   return `Under ${ADULT_AGE}, you keep one full day off and do no drills on game days, so this week has ${outcome}.`;
 }
 
+function explainGameDaySessions({ calendar, setup }: WeekContext, { slots }: WeekLayout): string | null {
+  const gameDaySlot = slots.find((slot) => isGameDay(calendar[slot.dayIndex]));
+  if (!gameDaySlot || gameDaySlot.targetMinutes === setup.sessionMin) return null;
+  return `There aren’t enough days without a game, so on game day you get ${gameDaySlot.targetMinutes} easy minutes instead of ${setup.sessionMin}.`;
+}
+
 function explainMissingHoop({ setup }: WeekContext): string | null {
   if (setup.hasHoop || (setup.focus !== 'shooting' && setup.focus !== 'finishing')) return null;
   return `With no hoop, your ${setup.focus} drills build footwork, balance and touch. Test them on a rim when you can.`;
@@ -63,6 +70,7 @@ export function listNotices(context: WeekContext, layout: WeekLayout): string[] 
   return compact([
     explainYouthHours(context, layout),
     explainSessionCount(context, layout),
+    explainGameDaySessions(context, layout),
     hasNewSessions && explainPhase(context),
     hasNewSessions && explainMissingHoop(context),
   ]);

@@ -142,13 +142,13 @@ export function listSegments(context: WeekContext, slot: SessionSlot, otherDrill
   const [template] = TEMPLATES.filter(({ minSessionMinutes }) => slot.targetMinutes >= minSessionMinutes);
   const segments = template.routine.map(([topic, minutes]) => createTopicSegment(topic, minutes));
 
-  if (slot.intensity === 'hard') {
-    segments.push({ accepts: (drill) => getBlock(drill) === 'conditioning', minutes: template.conditioning });
-  }
   if (weakSplit) {
     const splitDays = uniq(listDayIndexes(otherDrills.filter((drill) => targetsSplit(drill, weakSplit.split))));
     const minutes = splitDays.length <= setup.days / 2 ? WEAK_SPLIT_MINUTES : 0;
     segments.push({ accepts: (drill) => drill.split === weakSplit.split, minutes, maxDrillCount: 1 });
+  }
+  if (slot.intensity === 'hard') {
+    segments.push({ accepts: (drill) => getBlock(drill) === 'conditioning', minutes: template.conditioning });
   }
   if (setup.location === 'gym') segments.push(createCategorySegment('strength', template.gymStrength));
   const focusMinutes = Math.min(Math.round(slot.targetMinutes * FOCUS_SHARES[setup.focus]), MAX_FOCUS_MINUTES);

@@ -20,7 +20,7 @@ export const SELECTION_SCORES = {
   /** Groups the focus drills around one topic, which becomes the session's theme. */
   continuesTheme: 2.5,
   perDrillOfSameTopic: -3,
-  restoresPositionShare: 4,
+  restoresPositionShare: 6,
   perMinuteOverBudget: -1,
   maxRandomNoise: 1.5,
 };

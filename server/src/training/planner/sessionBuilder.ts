@@ -1,7 +1,7 @@
 import { DRILL_BLOCKS, drillCategorySchema, SESSION_INTENSITIES } from '@hoopfed/core';
 import { maxBy, minBy, partition, sortBy } from 'es-toolkit';
 
-import { DRILL_TOPICS, findLibraryDrill, type LibraryDrill } from '../../../data/drills';
+import { DRILL_TOPICS, findLibraryDrill, type LibraryDrill, type PositionGroup } from '../../../data/drills';
 import type { WeekContext } from './context';
 import type { Prescription } from './dose';
 import { createDrillDraft, getBlock, isCompleted, isWorkingDrill, listLibraryDrills, sumMinutes } from './drafts';
@@ -29,8 +29,6 @@ interface SessionState {
   context: WeekContext;
   slot: SessionSlot;
   drills: DrillDraft[];
-  /** The drills of the week's other sessions. */
-  otherDrills: DrillDraft[];
 }
 
 /** Returns a predicate for the doses that can join `drills` within the slot's length, load and focus limits. */
@@ -74,30 +72,31 @@ function getPreferredSets(slot: SessionSlot, drill: LibraryDrill): number {
   return hasExtraSet ? drill.dose.sets + 1 : drill.dose.sets;
 }
 
+/** Returns the player's position group while the session has too few of its drills, and otherwise null. */
+function findNeededGroup({ context, drills }: SessionState): PositionGroup | null {
+  return getPositionShare(context, drills) < TARGET_POSITION_SHARE ? POSITION_PROFILES[context.position].group : null;
+}
+
 function chooseDrill(state: SessionState, candidates: ScoredCandidate[], budgetMinutes: number): DrillDraft | null {
-  const { context, slot, drills, otherDrills } = state;
+  const { context, slot, drills } = state;
   const chosenDrills = listLibraryDrills(drills);
   const isDoseAllowed = createDoseFilter(state, drills);
-  const positionShare = Math.min(
-    getPositionShare(context, drills),
-    getPositionShare(context, [...otherDrills, ...drills]),
-  );
-  const neededGroup = positionShare < TARGET_POSITION_SHARE ? POSITION_PROFILES[context.position].group : null;
+  const neededGroup = findNeededGroup(state);
 
-  const options = candidates.flatMap(({ drill, prescriptions, score }) => {
-    if (chosenDrills.includes(drill)) return [];
+  let best: { drill: LibraryDrill; prescription: Prescription; totalScore: number } | null = null;
+  for (const { drill, prescriptions, score } of candidates) {
+    if (chosenDrills.includes(drill)) continue;
     const allowedDoses = prescriptions.filter((prescription) => isDoseAllowed(drill, prescription));
     const prescription = choosePrescription(allowedDoses, getPreferredSets(slot, drill), budgetMinutes);
-    if (!prescription) return [];
+    if (!prescription) continue;
     const totalScore =
       score +
       scoreTopic(context, drill, chosenDrills) +
       (drill.group === neededGroup ? SELECTION_SCORES.restoresPositionShare : 0) +
       Math.max(0, prescription.minutes - budgetMinutes) * SELECTION_SCORES.perMinuteOverBudget;
-    return [{ drill, prescription, totalScore }];
-  });
-  const best = maxBy(options, (option) => option.totalScore);
-  return best ? createDrillDraft(best.drill, best.prescription, context.calendar[slot.dayIndex], drills.length) : null;
+    if (!best || totalScore > best.totalScore) best = { drill, prescription, totalScore };
+  }
+  return best && createDrillDraft(best.drill, best.prescription, context.calendar[slot.dayIndex], drills.length);
 }
 
 function fillSegment(state: SessionState, segment: Segment, candidates: ScoredCandidate[]): void {
@@ -107,13 +106,14 @@ function fillSegment(state: SessionState, segment: Segment, candidates: ScoredCa
     return drill && segment.accepts(drill);
   });
   while (segmentDrills.length < (segment.maxDrillCount ?? Infinity)) {
-    const budgetMinutes = Math.min(
-      segment.minutes - sumMinutes(segmentDrills),
-      slot.targetMinutes - sumMinutes(drills),
-    );
-    if (budgetMinutes <= 0 || budgetMinutes < Math.min(segment.minutes, MIN_DRILL_MINUTES)) return;
+    const sessionMinutes = sumMinutes(drills);
+    const segmentBudget = segment.minutes - sumMinutes(segmentDrills);
+    const sessionBudget = slot.targetMinutes - sessionMinutes;
+    const isSegmentFull = segmentBudget < (segmentDrills.length === 0 ? 1 : MIN_DRILL_MINUTES);
+    const isSessionFull = sessionBudget < MIN_DRILL_MINUTES && sessionMinutes >= slot.minMinutes;
+    if (isSegmentFull || isSessionFull) return;
     const segmentCandidates = candidates.filter(({ drill }) => segment.accepts(drill));
-    const drill = chooseDrill(state, segmentCandidates, budgetMinutes);
+    const drill = chooseDrill(state, segmentCandidates, Math.min(segmentBudget, sessionBudget));
     if (!drill) return;
     drills.push(drill);
     segmentDrills.push(drill);
@@ -163,7 +163,7 @@ export function buildSession(
   search: SearchState,
 ): DrillDraft[] {
   const [drills, otherDrills] = partition(weekDrills, (drill) => drill.dayIndex === slot.dayIndex);
-  const state = { context, slot, drills, otherDrills };
+  const state = { context, slot, drills };
   const candidates = scoreCandidates(context, slot, otherDrills, search);
   for (const segment of listSegments(context, slot, otherDrills)) fillSegment(state, segment, candidates);
   extendToTarget(state);

@@ -7,6 +7,7 @@ import type { SessionSlot } from './types';
 const LENGTH_TOLERANCE = 0.1;
 const DELOAD_LENGTH_FACTOR = 0.7;
 const GAME_DAY_MINUTES = 30;
+const MIN_HARD_SESSION_MINUTES = 30;
 /** Shortened session lengths are multiples of this value. */
 export const LENGTH_STEP_MINUTES = 5;
 
@@ -49,7 +50,9 @@ export function inferSlot(context: WeekContext, session: ScheduledSession, curre
   return currentMinutes >= fullSlot.minMinutes ? fullSlot : createSlot(session, roundToLengthStep(currentMinutes));
 }
 
-function getHardSessionLimit({ phase, age, level, setup }: WeekContext): number {
+function getHardSessionLimit(context: WeekContext): number {
+  const { phase, age, level, setup } = context;
+  if (getPhaseMinutes(context) < MIN_HARD_SESSION_MINUTES) return 0;
   if (phase === 'deload') return 1;
   const playerLimit = age < ADULT_AGE || level === 'rec' ? 2 : 3;
   return Math.min(playerLimit, Math.ceil(setup.days / 2));

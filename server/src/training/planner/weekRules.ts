@@ -18,11 +18,19 @@ export function isOnCourt({ setup }: WeekContext): boolean {
   return setup.location === 'court' || setup.location === 'outdoor';
 }
 
-/** Returns the share of skill minutes in drills written for the player's position group. */
-export function getPositionShare({ position }: WeekContext, drills: readonly DrillDraft[]): number {
-  const skillDrills = drills.filter((drill) => drill.block === 'skill');
-  const { group } = POSITION_PROFILES[position];
-  return getMinuteShare(skillDrills, (drill) => findLibraryDrill(drill.libraryId)?.group === group);
+/**
+ * Returns the share of skill minutes in drills written for the player's position group. General drills that are
+ * present only for the weak split are left out.
+ */
+export function getPositionShare({ position, setup, weakSplit }: WeekContext, drills: readonly DrillDraft[]): number {
+  const isPositionDrill = (drill: DrillDraft): boolean =>
+    findLibraryDrill(drill.libraryId)?.group === POSITION_PROFILES[position].group;
+  const isAddedForSplit = (drill: DrillDraft): boolean =>
+    weakSplit !== null && drill.category !== setup.focus && targetsSplit(drill, weakSplit.split);
+  const skillDrills = drills.filter(
+    (drill) => drill.block === 'skill' && (isPositionDrill(drill) || !isAddedForSplit(drill)),
+  );
+  return getMinuteShare(skillDrills, isPositionDrill);
 }
 
 function findScheduleViolations(context: WeekContext, week: TrainingWeek, slot: SessionSlot): RuleViolation[] {
