@@ -24,24 +24,27 @@ export default function ScheduleRoute(): ReactElement {
   const eventsFromWeekStart = useRecords('scheduleEvents').filter((event) => event.localDate >= weekStart);
   const orderedEvents = sortBy(eventsFromWeekStart, ['startsAt']);
   const isCurrentWeek = weekStart === getWeekStart(today);
+  const isScheduleEmpty = isCurrentWeek && orderedEvents.length === 0;
 
   return (
     <Screen
       title="Schedule"
       onRefresh={() => store.sync()}
       floatingAction={
-        <FloatingButton
-          title="Add"
-          label="Add a game or practice"
-          icon="plus"
-          onPress={() => router.navigate(`/events/new?date=${isCurrentWeek ? today : weekStart}`)}
-        />
+        !isScheduleEmpty && (
+          <FloatingButton
+            title="Add"
+            label="Add a game or practice"
+            icon="plus"
+            onPress={() => router.navigate(`/events/new?date=${isCurrentWeek ? today : weekStart}`)}
+          />
+        )
       }
     >
       <SyncBanners />
       <BlockedRemindersBanner />
       <WeekNavigator weekStart={weekStart} onChange={(nextWeekStart) => router.setParams({ date: nextWeekStart })} />
-      {isCurrentWeek && orderedEvents.length === 0 ? <PracticeOffer /> : <WeekSummaryCard days={days} />}
+      {isScheduleEmpty ? <PracticeOffer /> : <WeekSummaryCard days={days} today={today} />}
       {days.map((day) => (
         <ScheduleDay
           key={day.date}

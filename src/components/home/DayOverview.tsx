@@ -59,7 +59,7 @@ function ScoreDetails({ day, isToday }: { day: DaySummary; isToday: boolean }): 
         <LabeledBar key={bar.label} {...bar} />
       ))}
       <Text variant="caption" color="muted">
-        {formatScoreBreakdown(day.score, day.scoredMeals.length)}
+        {formatScoreBreakdown(day.score)}
       </Text>
     </>
   );

@@ -63,7 +63,7 @@ function PagedChart({
           <Text variant="caption" color="muted">
             {scores.length > 0
               ? `Average score ${Math.round(meanBy(scores, (score) => score.fuelScore))}`
-              : 'Logged days fill a bar'}
+              : 'No scores for these days'}
           </Text>
         </View>
         <IconButton
@@ -136,7 +136,7 @@ function DayColumn({
       >
         {formatDate(date, 'EEE')}
       </Text>
-      <Icon name={marker.icon} color={marker.color} size={16} />
+      {load !== 'rest' && <Icon name={marker.icon} color={marker.color} size={16} />}
     </Touchable>
   );
 }

@@ -11,19 +11,19 @@ import { useNow } from '@/hooks/useClock';
 import { useProfile, useRecords } from '@/store/hooks';
 import { SPACING } from '@/theme';
 
-/** Above this font scale the tiles no longer fit side by side. */
-const MAX_ROW_FONT_SCALE = 1.3;
+/** The window width that two tiles need at a font scale of 1. */
+const MIN_ROW_WIDTH = 320;
 
 /** The next event beside the progress to the next tier. */
 export function StatusTiles({ today }: { today: LocalDate }): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const cellStyle = fontScale > MAX_ROW_FONT_SCALE ? styles.fullCell : styles.halfCell;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width < MIN_ROW_WIDTH * fontScale;
   return (
     <View style={styles.grid}>
-      <View style={cellStyle}>
+      <View style={isStacked ? styles.stackedCell : styles.eventCell}>
         <NextEventTile today={today} />
       </View>
-      <View style={cellStyle}>
+      <View style={isStacked ? styles.stackedCell : styles.rankCell}>
         <RankTile />
       </View>
     </View>
@@ -93,8 +93,9 @@ function RankTile(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
-  halfCell: { flex: 1 },
-  fullCell: { width: '100%' },
-  tile: { flexGrow: 1, justifyContent: 'center', gap: 3, paddingVertical: 10 },
+  eventCell: { flex: 1 },
+  rankCell: { flex: 1, minWidth: 154 },
+  stackedCell: { width: '100%' },
+  tile: { flexGrow: 1, justifyContent: 'center', gap: 4, paddingVertical: 10 },
   rankText: { flex: 1 },
 });

@@ -64,15 +64,15 @@ export function buildMacroBars(day: DaySummary, isPro: boolean): MacroBar[] {
     return {
       label,
       color,
-      valueText: `${formatInteger(grams)} g`,
+      valueText: `${formatInteger(grams)} g in ${formatCount(day.scoredMeals.length, 'meal')}`,
       fraction: targetGrams > 0 ? grams / targetGrams : 1,
     };
   });
 }
 
-/** Returns text such as "2 meals 81 · water +0.9". */
-export function formatScoreBreakdown({ mealMean, waterAdjustment }: DailyScore, mealCount: number): string {
+/** Returns text such as "Meals 81 · water +0.9". */
+export function formatScoreBreakdown({ mealMean, waterAdjustment }: DailyScore): string {
   const adjustment = round(waterAdjustment, 1);
   const sign = adjustment < 0 ? '−' : '+';
-  return `${formatCount(mealCount, 'meal')} ${round(mealMean, 1)} · water\u00A0${sign}${Math.abs(adjustment)}`;
+  return `Meals ${round(mealMean, 1)} · water\u00A0${sign}${Math.abs(adjustment)}`;
 }

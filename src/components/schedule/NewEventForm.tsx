@@ -29,10 +29,6 @@ interface NewEventFormProps {
   practiceDayIndexes?: number[];
 }
 
-function getDefaultRepeatUntil(date: LocalDate): LocalDate {
-  return addLocalDays(date, DEFAULT_REPEAT_WEEKS * DAYS_PER_WEEK - 1);
-}
-
 function buildDefaultValues({ initialDate, practiceDayIndexes }: NewEventFormProps): EventFormValues {
   const type = practiceDayIndexes ? 'practice' : 'game';
   return {
@@ -44,7 +40,7 @@ function buildDefaultValues({ initialDate, practiceDayIndexes }: NewEventFormPro
     location: '',
     isWeekly: practiceDayIndexes !== undefined,
     repeatDayIndexes: practiceDayIndexes ?? [getDayIndex(initialDate)],
-    repeatUntil: getDefaultRepeatUntil(initialDate),
+    repeatUntil: addLocalDays(initialDate, DEFAULT_REPEAT_WEEKS * DAYS_PER_WEEK - 1),
   };
 }
 
@@ -54,18 +50,20 @@ export function NewEventForm(props: NewEventFormProps): ReactElement {
   const [getId] = useState(() => memoize((_key: string) => store.services.createId()));
   const { form, closeForm } = useEventForm(buildDefaultValues(props));
 
-  /** The repeat fields follow the date only while they are hidden. */
+  /** The repeat fields follow the date until the player changes them. */
   function updateRepeatDefaults(date: LocalDate): void {
-    if (form.getValues('isWeekly') || !localDateSchema.safeParse(date).success) return;
-    form.setValue('repeatDayIndexes', [getDayIndex(date)]);
-    form.setValue('repeatUntil', getDefaultRepeatUntil(date));
+    if (!localDateSchema.safeParse(date).success) return;
+    const defaultValues = buildDefaultValues({ ...props, initialDate: date });
+    for (const name of ['repeatDayIndexes', 'repeatUntil'] as const) {
+      if (!form.getFieldState(name).isDirty) form.resetField(name, { defaultValue: defaultValues[name] });
+    }
   }
 
   async function saveEvents(values: EventFormValues): Promise<void> {
-    await createEvents(store, values, getId);
+    const firstDate = await createEvents(store, values, getId);
     playSuccessHaptic();
     showToast('Added to your schedule');
-    closeForm(values.date);
+    closeForm(firstDate);
   }
 
   function scrollToRepeatError(errors: FieldErrors<EventFormValues>): void {

@@ -25,11 +25,15 @@ export function PracticeOffer(): ReactElement {
         {hasTrainingDays && (
           <Button
             title="Add my practices"
-            variant="secondary"
             icon="whistle"
             onPress={() => router.navigate('/events/new?preset=trainingDays')}
           />
         )}
+        <Button
+          title="Add a game or practice"
+          variant={hasTrainingDays ? 'tinted' : 'primary'}
+          onPress={() => router.navigate('/events/new')}
+        />
       </StatusView>
     </Card>
   );

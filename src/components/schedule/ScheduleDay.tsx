@@ -58,7 +58,7 @@ const useStyles = createStyleHook((colors) => ({
     width: TOUCH_TARGET_SIZE,
     alignSelf: 'flex-start',
     alignItems: 'center',
-    paddingTop: 4,
+    paddingVertical: 3,
     borderRadius: RADIUS.card,
   },
   today: { backgroundColor: colors.slateFill },

@@ -1,20 +1,21 @@
-import type { DayContext } from '@hoopfed/core';
+import type { DayContext, LocalDate } from '@hoopfed/core';
 import { compact, partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { AdviceLine, HeroCard, Text } from '@/components/ui';
 import { formatCount } from '@/format';
 
-function getWeekAdvice(days: readonly DayContext[]): string {
-  const loads = days.map((day) => day.load);
-  if (loads.includes('back_to_back'))
-    return 'Quick turnaround between games: get carbs and protein in right after the first one.';
-  if (loads.includes('game')) return 'Sit down to a carb-rich meal about three hours before tip-off.';
-  if (loads.includes('practice')) return 'Pack a snack for before practice and plan a full meal after.';
+function getWeekAdvice(days: readonly DayContext[], today: LocalDate): string {
+  const remainingLoads = days.filter((day) => day.date >= today).map((day) => day.load);
+  if (remainingLoads.includes('back_to_back'))
+    return 'Quick turnaround: get carbs and protein in right after each game.';
+  if (remainingLoads.includes('game')) return 'Sit down to a carb-rich meal about three hours before tip-off.';
+  if (remainingLoads.includes('practice')) return 'Pack a snack for before practice and plan a full meal after.';
+  if (days.some((day) => day.events.length > 0)) return 'The work is in. Full meals on rest days are how you recover.';
   return 'Add a game or practice, and your scores and tips will build around it.';
 }
 
-export function WeekSummaryCard({ days }: { days: readonly DayContext[] }): ReactElement {
+export function WeekSummaryCard({ days, today }: { days: readonly DayContext[]; today: LocalDate }): ReactElement {
   const events = days.flatMap((day) => day.events);
   const [games, practices] = partition(events, (event) => event.type === 'game');
   const counts = compact([
@@ -26,7 +27,7 @@ export function WeekSummaryCard({ days }: { days: readonly DayContext[] }): Reac
       <Text role="heading" aria-level={2} variant="heading">
         {counts.join(' · ') || 'An open week'}
       </Text>
-      <AdviceLine text={getWeekAdvice(days)} />
+      <AdviceLine text={getWeekAdvice(days, today)} />
     </HeroCard>
   );
 }

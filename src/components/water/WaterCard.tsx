@@ -46,7 +46,7 @@ export function WaterCard({ date, totalMl, targetMl, isToday }: WaterCardProps):
               <QuickAddButton key={ml} ml={ml} units={units} />
             ))}
             <IconButton
-              icon="cup-water"
+              icon="water-plus-outline"
               label="Other water amount"
               color="water"
               background="waterTint"
@@ -61,7 +61,7 @@ export function WaterCard({ date, totalMl, targetMl, isToday }: WaterCardProps):
             />
           </Row>
           <Text variant="caption" color="muted">
-            {totalMl >= targetMl ? 'Baseline reached.' : 'That’s your baseline.'} Drink more when you sweat.
+            {totalMl >= targetMl ? 'Baseline met.' : 'Baseline goal.'} Drink more when you sweat.
           </Text>
         </>
       )}

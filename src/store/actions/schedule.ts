@@ -6,9 +6,11 @@ import {
   type EventFormValues,
   type EventInput,
   getLocalDate,
+  type LocalDate,
   rescoreMealsOnDate,
   type ScheduleEvent,
 } from '@hoopfed/core';
+import { sortBy } from 'es-toolkit';
 
 import { formatDate } from '../../format';
 import type { RecordChange } from '../outbox';
@@ -57,15 +59,17 @@ function saveEvents(store: PlayerStore, method: 'POST' | 'PUT', inputs: EventInp
   });
 }
 
-/** Idempotent as long as `getId` returns the same id for the same key. */
+/** Resolves with the date of the earliest event. Idempotent as long as `getId` returns the same id for the same key. */
 export async function createEvents(
   store: PlayerStore,
   values: EventFormValues,
   getId: (key: string) => string,
-): Promise<void> {
-  for (const batch of buildEventBatches(values, store.services.clock.getTimeZone(), getId)) {
-    await saveEvents(store, 'POST', batch);
-  }
+): Promise<LocalDate> {
+  const timeZone = store.services.clock.getTimeZone();
+  const batches = buildEventBatches(values, timeZone, getId);
+  for (const batch of batches) await saveEvents(store, 'POST', batch);
+  const [firstEvent] = sortBy(batches.flat(), ['startsAt']);
+  return getLocalDate(firstEvent.startsAt, timeZone);
 }
 
 /** `events` is the edited event followed by any occurrences of its series that change with it. */
