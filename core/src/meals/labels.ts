@@ -2,6 +2,7 @@ import { round, uniq } from 'es-toolkit';
 
 import { formatPortion } from '../foods';
 import { GRAMS_PER_OUNCE, type Units } from '../profile';
+import { sumNutrients } from './items';
 import type { Meal, MealItem } from './schema';
 
 const MAX_TITLE_FOOD_COUNT = 3;
@@ -23,6 +24,10 @@ export function formatMealTitle({ title, items }: Pick<Meal, 'title' | 'items'>)
   const [firstName, ...otherNames] = names.slice(0, MAX_TITLE_FOOD_COUNT);
   const nameList = [firstName, ...otherNames.map(formatInlineFoodName)].join(', ');
   return names.length > MAX_TITLE_FOOD_COUNT ? `${nameList} +${names.length - MAX_TITLE_FOOD_COUNT}` : nameList;
+}
+
+export function formatMealCarbs({ items }: Pick<Meal, 'items'>): string {
+  return `${Math.round(sumNutrients(items).carbsG)} g carbs`;
 }
 
 export function formatFoodWeight(grams: number, units: Units): string {

@@ -1,4 +1,4 @@
-import type { FoodCategory } from '@hoopfed/core';
+import type { Food, FoodCategory } from '@hoopfed/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,8 +7,8 @@ import { type Tone, useColors } from '@/theme';
 
 const CATEGORY_ICONS: Record<FoodCategory, { name: IconName; tone: Tone }> = {
   grain: { name: 'barley', tone: 'fair' },
-  starchy_vegetable: { name: 'corn', tone: 'fair' },
-  vegetable: { name: 'carrot', tone: 'good' },
+  starchy_vegetable: { name: 'sprout', tone: 'fair' },
+  vegetable: { name: 'leaf', tone: 'good' },
   fruit: { name: 'food-apple', tone: 'good' },
   legume: { name: 'seed', tone: 'good' },
   protein: { name: 'arm-flex', tone: 'protein' },
@@ -25,8 +25,29 @@ const CATEGORY_ICONS: Record<FoodCategory, { name: IconName; tone: Tone }> = {
   alcohol: { name: 'glass-wine', tone: 'muted' },
 };
 
-export function FoodIcon({ category, size = 40 }: { category: FoodCategory; size?: number }): ReactElement {
-  const { name, tone } = CATEGORY_ICONS[category];
+/** The first pattern that matches a food's name overrides its category's icon. */
+const NAME_ICONS: { pattern: RegExp; name: IconName }[] = [
+  { pattern: /sauce$|dressing$|broth$/i, name: 'soy-sauce' },
+  { pattern: /pizza/i, name: 'pizza' },
+  { pattern: /burger/i, name: 'hamburger' },
+  { pattern: /bowl|stir-fry|oatmeal$|cereal/i, name: 'bowl-mix' },
+  { pattern: /burrito|taco|quesadilla/i, name: 'taco' },
+  { pattern: /sandwich$|bread$|toast$/i, name: 'bread-slice' },
+  { pattern: /curry$|soup|stew/i, name: 'pot-steam' },
+  { pattern: /noodle|ramen|spaghetti|pasta/i, name: 'noodles' },
+  { pattern: /\brice$/i, name: 'rice' },
+  { pattern: /fries/i, name: 'french-fries' },
+  { pattern: /\beggs?\b|omelet/i, name: 'egg-fried' },
+  { pattern: /chicken|turkey/i, name: 'food-drumstick' },
+  { pattern: /fish|salmon|tuna/i, name: 'fish' },
+  { pattern: /steak|beef/i, name: 'food-steak' },
+  { pattern: /coffee|\btea\b|latte/i, name: 'coffee' },
+];
+
+export function FoodIcon({ food, size = 40 }: { food?: Pick<Food, 'name' | 'category'>; size?: number }): ReactElement {
+  const categoryIcon = CATEGORY_ICONS[food?.category ?? 'dish'];
+  const { name } = NAME_ICONS.find(({ pattern }) => food && pattern.test(food.name)) ?? categoryIcon;
+  const { tone } = categoryIcon;
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor: useColors()[`${tone}Tint`] }]}>
       <Icon name={name} color={tone} />

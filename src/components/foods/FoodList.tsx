@@ -35,7 +35,7 @@ export function FoodList({ label, foods, action }: FoodListProps): ReactElement 
             title={item.name}
             subtitle={formatItemAmount(item, units)}
             label={`${item.name}, ${formatItemAmount(item, units)}`}
-            leading={<FoodIcon category={item.category} />}
+            leading={<FoodIcon food={item} />}
             trailing={<Icon name={icon} color="brand" />}
             onPress={() => onSelect(item)}
           />

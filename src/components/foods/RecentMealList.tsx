@@ -1,8 +1,8 @@
-import { formatMealTitle, type Meal } from '@hoopfed/core';
+import { formatMealCarbs, formatMealTitle, type Meal } from '@hoopfed/core';
 import type { ReactElement } from 'react';
 
 import { GroupLabel, ListGroup, ListRow, Text } from '@/components/ui';
-import { formatInteger, formatRelativeDate } from '@/format';
+import { formatRelativeDate } from '@/format';
 import { useToday } from '@/hooks/useClock';
 
 import { MealThumbnail } from '../meals/MealThumbnail';
@@ -24,7 +24,7 @@ export function RecentMealList({ meals, actionTitle, onSelect }: RecentMealListP
           <ListRow
             key={meal.id}
             title={formatMealTitle(meal)}
-            subtitle={`${formatRelativeDate(meal.localDate, today)} · ${formatInteger(meal.carbsG)} g carbs`}
+            subtitle={`${formatRelativeDate(meal.localDate, today)} · ${formatMealCarbs(meal)}`}
             label={`${actionTitle}: ${formatMealTitle(meal)}`}
             leading={<MealThumbnail meal={meal} />}
             trailing={

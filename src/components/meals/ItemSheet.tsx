@@ -1,9 +1,10 @@
-import { type ItemEdit, type MealItem, replaceItemFood } from '@hoopfed/core';
+import { formatInlineFoodName, type ItemEdit, type MealItem, replaceItemFood } from '@hoopfed/core';
 import { type ReactElement, useState } from 'react';
 
 import { Icon, RowCard, Sheet, Text } from '@/components/ui';
 import { formatInteger } from '@/format';
 
+import { FoodIcon } from '../foods/FoodIcon';
 import { type FoodAction, FoodList } from '../foods/FoodList';
 import { FoodSearchField, FoodSearchResults } from '../foods/FoodSearch';
 import { AmountForm } from './AmountForm';
@@ -48,6 +49,14 @@ export function ItemSheet({ items, index, isRemovable, onEdit, onClose }: ItemSh
         <FoodSearchResults query={query} action={replaceAction} />
       ) : (
         <>
+          {item.isUncertain && (
+            <RowCard
+              title={`Yes, it’s ${formatInlineFoodName(item.name)}`}
+              leading={<FoodIcon food={item} />}
+              trailing={<Icon name="check" color="good" />}
+              onPress={() => submitEdit({ type: 'confirm', index })}
+            />
+          )}
           <FoodList
             label="Or was it"
             foods={catalog?.listFoods(item.alternativeFoodIds) ?? []}

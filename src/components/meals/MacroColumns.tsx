@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ValueColumns } from '@/components/ui';
 import { formatInteger } from '@/format';
 
+/** Rounds to whole numbers, so pass unrounded totals where they are available. */
 export function MacroColumns({ macros }: { macros: Macros }): ReactElement {
   return (
     <ValueColumns

@@ -1,4 +1,4 @@
-import { type ItemEdit, type MealItem, sumMacros } from '@hoopfed/core';
+import { type ItemEdit, type MealItem, sumNutrients } from '@hoopfed/core';
 import { type ReactElement, useState } from 'react';
 
 import { GroupLabel, ListGroup } from '@/components/ui';
@@ -18,7 +18,7 @@ export function MealDraft({ items, onEdit }: { items: MealItem[]; onEdit(edit: I
           <ItemRow key={index} item={item} index={index} onEdit={onEdit} onOpen={() => setSelectedIndex(index)} />
         ))}
       </ListGroup>
-      <MacroColumns macros={sumMacros(items)} />
+      <MacroColumns macros={sumNutrients(items)} />
       {selectedIndex !== null && (
         <ItemSheet
           items={items}

@@ -1,9 +1,8 @@
-import { getScoreBand, type ScoredMeal } from '@hoopfed/core';
+import { formatMealCarbs, getScoreBand, type ScoredMeal } from '@hoopfed/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, Row, Text } from '@/components/ui';
-import { formatInteger } from '@/format';
 import { navigateBack } from '@/navigation';
 
 /** Keeps the score in view while the player corrects items further down the screen. */
@@ -18,7 +17,7 @@ export function MealFooter({ meal, onUndo }: { meal: ScoredMeal; onUndo: (() => 
           Fuel Score
         </Text>
         <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
-          {formatInteger(meal.carbsG)} g carbs
+          {formatMealCarbs(meal)}
         </Text>
       </View>
       {onUndo && <IconButton icon="undo" label="Undo" background="mutedTint" onPress={onUndo} />}

@@ -14,7 +14,7 @@ import { useMealPhotoSource } from './useMealPhotoSource';
 
 const CAMERA_ASPECT_RATIO = 3 / 4;
 /** The photo's height as a fraction of the window's. */
-const HEIGHT_FRACTIONS = { reveal: 0.6, result: 0.29 };
+const HEIGHT_FRACTIONS = { reveal: 0.6, pending: 0.45, failed: 0.4, scored: 0.29 };
 
 interface MealPhotoProps {
   meal: Meal;
@@ -33,8 +33,8 @@ export function MealPhoto({ meal, isRevealing, onSelectItem }: MealPhotoProps): 
   const items = isRevealing || aspectRatio === null ? [] : meal.items;
   const { frame, photo } = getPhotoCrop(
     aspectRatio ?? CAMERA_ASPECT_RATIO,
-    { width: frameWidth, height: window.height * HEIGHT_FRACTIONS.result },
-    window.height * HEIGHT_FRACTIONS[isRevealing ? 'reveal' : 'result'],
+    { width: frameWidth, height: window.height * HEIGHT_FRACTIONS.scored },
+    window.height * HEIGHT_FRACTIONS[isRevealing ? 'reveal' : meal.status],
     items.flatMap((item) => item.labelPosition ?? []),
   );
   const frameHeight = frame.height;

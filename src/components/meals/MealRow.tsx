@@ -1,9 +1,9 @@
-import { formatMealTitle, getScoreBand, type Meal } from '@hoopfed/core';
+import { formatMealCarbs, formatMealTitle, getScoreBand, type Meal } from '@hoopfed/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Badge, RowCard, Text } from '@/components/ui';
-import { formatInteger, formatTime } from '@/format';
+import { formatTime } from '@/format';
 
 import { MealThumbnail } from './MealThumbnail';
 import { useMealRejection } from './useMealRejection';
@@ -20,7 +20,7 @@ export function MealRow({ meal }: { meal: Meal }): ReactElement {
   const mark = STATUS_MARKS[useMealRejection(meal.id) ? 'rejected' : meal.status];
   const fuelScore = meal.fuelScore ?? 0;
   const title = formatMealTitle(meal);
-  const subtitle = `${formatTime(meal.takenAt, meal.timeZone)} · ${mark?.detail ?? `${formatInteger(meal.carbsG)} g carbs`}`;
+  const subtitle = `${formatTime(meal.takenAt, meal.timeZone)} · ${mark?.detail ?? formatMealCarbs(meal)}`;
   return (
     <RowCard
       title={title}

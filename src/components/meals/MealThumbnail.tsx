@@ -11,7 +11,7 @@ export function MealThumbnail({ meal }: { meal: Meal }): ReactElement {
   const { source } = useMealPhotoSource(meal, 'thumbnail');
   return (
     <View aria-hidden style={styles.thumbnail}>
-      <FoodIcon category={meal.items.at(0)?.category ?? 'dish'} size={52} />
+      <FoodIcon food={meal.items.at(0)} size={52} />
       {source && <Image source={source} accessibilityLabel="" transition={150} style={StyleSheet.absoluteFill} />}
     </View>
   );

@@ -1,4 +1,4 @@
-import { formatMealTitle, type ScoredMeal, XP_POINTS } from '@hoopfed/core';
+import { formatMealTitle, type ScoredMeal, sumNutrients, XP_POINTS } from '@hoopfed/core';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -41,7 +41,7 @@ export function ScoredMealDetails({ meal, editor, onSelectItem }: ScoredMealDeta
         )}
       </Row>
       <MealScoreCard meal={meal} />
-      <MacroColumns macros={meal} />
+      <MacroColumns macros={sumNutrients(meal.items)} />
       <GroupLabel
         text="On the plate · estimated"
         trailing={hasXpAward && <Badge text={`+${XP_POINTS.meal} XP`} tone="good" />}

@@ -10,8 +10,8 @@ import { round, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
 export const WEIGHT_PORTIONS: Record<Units, Portion> = {
-  metric: { unit: 'g', unitPlural: 'g', grams: 1 },
-  imperial: { unit: 'oz', unitPlural: 'oz', grams: GRAMS_PER_OUNCE },
+  metric: { unit: 'g', unitPlural: 'grams', grams: 1 },
+  imperial: { unit: 'oz', unitPlural: 'ounces', grams: GRAMS_PER_OUNCE },
 };
 
 /** Converts a typed amount of `portion` to whole grams. */

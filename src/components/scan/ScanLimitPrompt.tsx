@@ -11,7 +11,7 @@ export function ScanLimitPrompt(): ReactElement {
     <StatusView
       art="camera-lock-outline"
       title={formatScansLeft(0)}
-      message="Keep eating. Your free scans are back at midnight, or go Pro to score every meal and snack."
+      message="Keep fueling. Your free scans are back at midnight, and Pro scores every meal."
     >
       <Button title="Go Pro for unlimited scans" onPress={() => router.navigate('/paywall')} />
       <Button title="Not now" variant="text" onPress={navigateBack} />

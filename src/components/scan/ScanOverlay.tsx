@@ -1,13 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Pattern, Rect, Stop } from 'react-native-svg';
 
 import { createStyleHook, useColors } from '@/theme';
@@ -19,11 +12,10 @@ const SWEEP_DURATION_MS = 1300;
 const TRAIL_HEIGHT = 120;
 const DOT_SPACING = 22;
 
-/** Dims the photo beneath it and sweeps a scan line over it. */
+/** Dims the photo beneath it and sweeps a scan line over it. With reduced motion, the line rests below the frame. */
 export function ScanOverlay({ width, height }: Size): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   const sweepStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: progress.get() * (height + TRAIL_HEIGHT) - TRAIL_HEIGHT }],
@@ -44,20 +36,18 @@ export function ScanOverlay({ width, height }: Size): ReactElement {
         </Defs>
         <Rect width={width} height={height} fill="url(#scanDots)" />
       </Svg>
-      {!isMotionReduced && (
-        <Animated.View style={[styles.sweep, sweepStyle]}>
-          <Svg width={width} height={TRAIL_HEIGHT}>
-            <Defs>
-              <LinearGradient id="scanTrail" x1={0} y1={0} x2={0} y2={1}>
-                <Stop offset={0} stopColor={colors.brandArt} stopOpacity={0} />
-                <Stop offset={1} stopColor={colors.brandArt} stopOpacity={0.6} />
-              </LinearGradient>
-            </Defs>
-            <Rect width={width} height={TRAIL_HEIGHT} fill="url(#scanTrail)" />
-          </Svg>
-          <View style={styles.scanLine} />
-        </Animated.View>
-      )}
+      <Animated.View style={[styles.sweep, sweepStyle]}>
+        <Svg width={width} height={TRAIL_HEIGHT}>
+          <Defs>
+            <LinearGradient id="scanTrail" x1={0} y1={0} x2={0} y2={1}>
+              <Stop offset={0} stopColor={colors.brandArt} stopOpacity={0} />
+              <Stop offset={1} stopColor={colors.brandArt} stopOpacity={0.6} />
+            </LinearGradient>
+          </Defs>
+          <Rect width={width} height={TRAIL_HEIGHT} fill="url(#scanTrail)" />
+        </Svg>
+        <View style={styles.scanLine} />
+      </Animated.View>
       <FramingGuide style={styles.guide} />
     </View>
   );

@@ -1,0 +1,42 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { getPlatePhoto } from '../../support/player';
+import { test as baseTest } from './fixtures';
+
+/** Runs in a Chromium whose camera is permitted and shows the drawn plate. */
+export const test = baseTest.extend({
+  permissions: async ({}, provide) => provide(['camera']),
+  launchOptions: [
+    async ({ launchOptions }, provide) => {
+      const directory = await mkdtemp(join(tmpdir(), 'hoopfed-camera-'));
+      const videoPath = join(directory, 'plate.mjpeg');
+      await writeFile(videoPath, await getPlatePhoto());
+      await provide({
+        ...launchOptions,
+        args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${videoPath}`],
+      });
+      await rm(directory, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+});
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function takePhoto(page) {
+  // On the web, expo-camera reports readiness before the first video frame.
+  await page.waitForFunction(() => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA);
+  await getButton(page, 'Take photo').click();
+}
+
+/** `photo` is a file path or the bytes of a JPEG. */
+export async function pickPhoto(page, photo) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, /gallery/i).click();
+  const file = Buffer.isBuffer(photo) ? { name: 'meal.jpg', mimeType: 'image/jpeg', buffer: photo } : photo;
+  await (await fileChooser).setFiles(file);
+}
