@@ -18,7 +18,7 @@ export const ADVANCED_LEVELS: readonly Level[] = ['college', 'semi_pro', 'pro'];
 export type AmountRange = readonly [lowestLevel: number, highestLevel: number];
 
 interface BaseDose {
-  /** The nominal set count. The planner may add or remove one set. */
+  /** The nominal set count. The planner may add one set or remove up to half. */
   sets: number;
   restSeconds: number;
 }

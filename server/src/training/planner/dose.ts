@@ -67,7 +67,7 @@ function prescribeSet(drill: LibraryDrill, level: Level, phase: WeekPhase): SetP
 export function listPrescriptions(drill: LibraryDrill, level: Level, phase: WeekPhase): Prescription[] {
   const { reps, repUnit, seconds, workSeconds, jumpCount } = prescribeSet(drill, level, phase);
   const { sets: nominalSets, restSeconds } = drill.dose;
-  const prescriptions = range(nominalSets - 1, nominalSets + 2).map((sets) => ({
+  const prescriptions = range(Math.ceil(nominalSets / 2), nominalSets + 2).map((sets) => ({
     sets,
     reps,
     repUnit,

@@ -15,7 +15,7 @@ const FIT_SCORES = {
   usesLocation: 1.5,
   usesWeights: 5,
   ignoresHoop: -20,
-  usedLastWeek: -4,
+  usedLastWeek: -7,
 };
 
 /** Indexed by session intensity, then by drill intensity. */

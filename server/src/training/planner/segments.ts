@@ -21,6 +21,8 @@ interface SessionTemplate {
   routine: [DrillTopic, number][];
   opener: number;
   power: number;
+  freeThrows: number;
+  weakSplit: number;
   conditioning: number;
   gymStrength: number;
   bodyweightStrength: number;
@@ -42,6 +44,8 @@ const TEMPLATES: SessionTemplate[] = [
       ['breathing', 2],
     ],
     opener: 6,
+    freeThrows: 6,
+    weakSplit: 8,
     power: 5,
     conditioning: 12,
     gymStrength: 18,
@@ -58,6 +62,8 @@ const TEMPLATES: SessionTemplate[] = [
       ['stretch', 5],
     ],
     opener: 5,
+    freeThrows: 5,
+    weakSplit: 6,
     power: 5,
     conditioning: 7,
     gymStrength: 13,
@@ -74,6 +80,8 @@ const TEMPLATES: SessionTemplate[] = [
       ['stretch', 4],
     ],
     opener: 4,
+    freeThrows: 4,
+    weakSplit: 5,
     power: 4,
     conditioning: 6,
     gymStrength: 8,
@@ -89,9 +97,11 @@ const TEMPLATES: SessionTemplate[] = [
       ['stretch', 3],
     ],
     opener: 0,
+    freeThrows: 0,
+    weakSplit: 4,
     power: 0,
     conditioning: 4,
-    gymStrength: 5,
+    gymStrength: 4,
     bodyweightStrength: 0,
     mobility: 0,
     supportSkill: 8,
@@ -116,7 +126,6 @@ const FOCUS_SHARES: Record<TrainingFocus, number> = {
 
 /** Beyond this, further time goes to other skills. */
 const MAX_FOCUS_MINUTES = 40;
-const WEAK_SPLIT_MINUTES = 6;
 
 function createCategorySegment(category: DrillCategory, minutes: number): Segment {
   return { accepts: (drill) => drill.category === category, minutes };
@@ -126,6 +135,10 @@ function createTopicSegment(topic: DrillTopic | undefined, minutes: number): Seg
   return { accepts: (drill) => drill.topic === topic, minutes, maxDrillCount: 1 };
 }
 
+function countSessions(drills: DrillDraft[]): number {
+  return uniq(listDayIndexes(drills)).length;
+}
+
 /** Orders the non-focus skills for one session. The first skill rotates from session to session. */
 function listSupportSkills({ position, setup }: WeekContext, sessionIndex: number): TrainingFocus[] {
   const skills = POSITION_PROFILES[position].supportSkills.filter((skill) => skill !== setup.focus);
@@ -133,40 +146,44 @@ function listSupportSkills({ position, setup }: WeekContext, sessionIndex: numbe
   return [...skills.slice(offset), ...skills.slice(0, offset)];
 }
 
+/** Returns no segment once more than half of the week's sessions target the weak split. */
+function listWeakSplitSegments(
+  { setup, weakSplit }: WeekContext,
+  minutes: number,
+  otherDrills: DrillDraft[],
+): Segment[] {
+  if (!weakSplit) return [];
+  const splitSessionCount = countSessions(otherDrills.filter((drill) => targetsSplit(drill, weakSplit.split)));
+  if (splitSessionCount > setup.days / 2) return [];
+  return [{ accepts: (drill) => drill.split === weakSplit.split, minutes, maxDrillCount: 1 }];
+}
+
 /**
  * Lists a session's segments in order of priority: a later segment gets only the time that earlier ones leave.
  * `otherDrills` are the drills of the week's other sessions.
  */
 export function listSegments(context: WeekContext, slot: SessionSlot, otherDrills: DrillDraft[]): Segment[] {
-  const { setup, weakSplit } = context;
+  const { focus, location, hasHoop } = context.setup;
   const [template] = TEMPLATES.filter(({ minSessionMinutes }) => slot.targetMinutes >= minSessionMinutes);
-  const segments = template.routine.map(([topic, minutes]) => createTopicSegment(topic, minutes));
-
-  if (weakSplit) {
-    const splitDays = uniq(listDayIndexes(otherDrills.filter((drill) => targetsSplit(drill, weakSplit.split))));
-    const minutes = splitDays.length <= setup.days / 2 ? WEAK_SPLIT_MINUTES : 0;
-    segments.push({ accepts: (drill) => drill.split === weakSplit.split, minutes, maxDrillCount: 1 });
-  }
-  if (slot.intensity === 'hard') {
-    segments.push({ accepts: (drill) => getBlock(drill) === 'conditioning', minutes: template.conditioning });
-  }
-  if (setup.location === 'gym') segments.push(createCategorySegment('strength', template.gymStrength));
-  const focusMinutes = Math.min(Math.round(slot.targetMinutes * FOCUS_SHARES[setup.focus]), MAX_FOCUS_MINUTES);
-  const hasJumpTraining = setup.focus === 'conditioning' || slot.targetMinutes >= LONG_SESSION_MINUTES;
-  segments.push(
-    createTopicSegment(OPENER_TOPICS[setup.focus], template.opener),
-    createCategorySegment(setup.focus, focusMinutes),
+  const sessionIndex = countSessions(otherDrills);
+  const focusMinutes = Math.min(Math.round(slot.targetMinutes * FOCUS_SHARES[focus]), MAX_FOCUS_MINUTES);
+  const conditioningMinutes = slot.intensity === 'hard' ? template.conditioning : 0;
+  const hasFreeThrows = hasHoop && focus === 'shooting' && sessionIndex % 2 === 0;
+  const hasJumpTraining = focus === 'conditioning' || slot.targetMinutes >= LONG_SESSION_MINUTES;
+  return [
+    ...template.routine.map(([topic, minutes]) => createTopicSegment(topic, minutes)),
+    { accepts: (drill) => getBlock(drill) === 'conditioning', minutes: conditioningMinutes },
+    ...listWeakSplitSegments(context, template.weakSplit, otherDrills),
+    createCategorySegment('strength', location === 'gym' ? template.gymStrength : 0),
+    createTopicSegment(OPENER_TOPICS[focus], template.opener),
+    createCategorySegment(focus, focusMinutes),
+    createTopicSegment('free_throw', hasFreeThrows ? template.freeThrows : 0),
     createTopicSegment('jump', hasJumpTraining ? template.power : 0),
     slot.intensity === 'light'
       ? createCategorySegment('mobility', template.mobility)
       : createCategorySegment('strength', template.bodyweightStrength),
-  );
-
-  const supportSkills = listSupportSkills(context, uniq(listDayIndexes(otherDrills)).length);
-  return [
-    ...segments,
-    ...supportSkills.map((skill) => createCategorySegment(skill, template.supportSkill)),
-    createCategorySegment(setup.focus, slot.targetMinutes),
+    ...listSupportSkills(context, sessionIndex).map((skill) => createCategorySegment(skill, template.supportSkill)),
+    createCategorySegment(focus, slot.targetMinutes),
     createCategorySegment('mobility', slot.targetMinutes),
   ];
 }

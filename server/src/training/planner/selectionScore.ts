@@ -21,7 +21,7 @@ export const SELECTION_SCORES = {
   continuesTheme: 2.5,
   perDrillOfSameTopic: -3,
   restoresPositionShare: 6,
-  perMinuteOverBudget: -1,
+  perMinuteOverBudget: -2,
   maxRandomNoise: 1.5,
 };
 const MAX_THEME_DRILL_COUNT = 3;

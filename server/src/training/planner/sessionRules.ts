@@ -77,11 +77,13 @@ export function findSessionViolations(context: WeekContext, slot: SessionSlot, d
   const { dayIndex } = slot;
   const totalMinutes = sumMinutes(drills);
   const focusShare = getMinuteShare(drills.filter(isWorkingDrill), (drill) => drill.category === context.setup.focus);
+  // Completed drills kept by a rebuild may leave no time for conditioning.
+  const needsConditioning = slot.intensity === 'hard' && !drills.some(isCompleted);
   const violations: RuleViolation[] = listFailedRules([
     ['structure', hasValidStructure(drills)],
     ['session_length', totalMinutes >= slot.minMinutes && totalMinutes <= slot.maxMinutes],
     ['focus_share', focusShare >= MIN_FOCUS_SHARE],
-    ['conditioning', slot.intensity !== 'hard' || drills.some((drill) => drill.block === 'conditioning')],
+    ['conditioning', !needsConditioning || drills.some((drill) => drill.block === 'conditioning')],
   ]).map((rule) => ({ rule, dayIndex }));
 
   const capacity = getLoadCapacity(context, slot, drills);

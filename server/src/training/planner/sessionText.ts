@@ -2,7 +2,7 @@ import { TRAINING_FOCUS_LABELS, type TrainingSession, WEEKDAY_NAMES } from '@hoo
 import { compact, maxBy, upperFirst } from 'es-toolkit';
 
 import { DRILL_TOPICS, type DrillTopic, findLibraryDrill, type ShootingSplit } from '../../../data/drills';
-import { type CalendarDay, isGameDay } from './calendar';
+import { type CalendarDay, isGameDay, isNearGame } from './calendar';
 import type { WeekContext } from './context';
 import { listSessionDrills, targetsSplit } from './drafts';
 import { listHardDays, type ScheduledSession } from './slots';
@@ -55,6 +55,7 @@ function explainIntensity(
 ): string {
   const day = context.calendar[session.dayIndex];
   if (session.intensity === 'light') return explainLightDay(day);
+  if (isNearGame(day)) return 'A game now falls close to this session, so move it or rebuild your week.';
   if (session.intensity === 'moderate') return explainModerateDay(context, day, sessions);
   return explainHardDay(context, day);
 }
