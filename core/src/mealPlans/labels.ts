@@ -23,7 +23,11 @@ export const PLANNED_MEAL_STATUS_LABELS: Record<PlannedMealStatus, string> = {
 
 export const PREP_SESSION_LABELS: Record<PrepSession, string> = { sunday: 'Sunday', wednesday: 'Wednesday' };
 
-/** Shows two decimals unless `amount` is a whole number: "$84", "£60.50". */
+/** Shows two decimals unless `amount` is an integer: "84", "60.50". */
+export function formatMoneyAmount(amount: number): string {
+  return amount.toFixed(Number.isInteger(amount) ? 0 : 2);
+}
+
 export function formatMoney(amount: number, currency: Currency): string {
-  return `${CURRENCY_SYMBOLS[currency]}${amount.toFixed(Number.isInteger(amount) ? 0 : 2)}`;
+  return CURRENCY_SYMBOLS[currency] + formatMoneyAmount(amount);
 }

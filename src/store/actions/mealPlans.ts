@@ -1,5 +1,6 @@
 import {
   createNotFoundError,
+  type DietaryNeed,
   type Food,
   mealItemInputSchema,
   type MealPlanInput,
@@ -9,13 +10,20 @@ import {
   type PlanWithShopping,
   resolveMealItems,
 } from '@hoopfed/core';
+import { xor } from 'es-toolkit';
 
 import type { PlayerStore } from '../playerStore';
 import type { RecordSet } from '../recordSet';
 import { logManualMeal } from './meals';
+import { updateProfile } from './profile';
 
 function getMealPath(planId: string, mealId: string): string {
   return `/plans/fuel/${planId}/meals/${mealId}`;
+}
+
+/** Queues a profile update unless the profile already holds exactly `dietaryNeeds`. */
+export async function saveDietaryNeeds(store: PlayerStore, dietaryNeeds: DietaryNeed[]): Promise<void> {
+  if (xor(store.getProfile().dietaryNeeds, dietaryNeeds).length > 0) await updateProfile(store, { dietaryNeeds });
 }
 
 export function requestMealPlan(store: PlayerStore, input: MealPlanInput): Promise<PlanWithShopping> {
@@ -66,7 +74,11 @@ function deriveMealId(planId: string, { day, minuteOfDay }: PlannedMeal, sequenc
  * Returns the id under which `meal` is or will be logged. The id is deterministic, so that two phones log it once.
  * A scan charge outlives its meal, and so reveals an id that a deleted meal or another recipe has used.
  */
-export function selectLoggedMealId({ meals, scanCharges }: RecordSet, planId: string, meal: PlannedMeal): string {
+export function selectLoggedMealId(
+  { meals, scanCharges }: Pick<RecordSet, 'meals' | 'scanCharges'>,
+  planId: string,
+  meal: PlannedMeal,
+): string {
   for (let sequenceNumber = 0; ; sequenceNumber += 1) {
     const id = deriveMealId(planId, meal, sequenceNumber);
     if (!scanCharges.has(id) || meals.get(id)?.title === meal.recipe.title) return id;

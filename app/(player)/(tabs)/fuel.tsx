@@ -1,0 +1,75 @@
+import { addLocalDays, DAYS_PER_WEEK, getDayIndex, getWeekStart, type LocalDate } from '@hoopfed/core';
+import { sortBy } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
+
+import { openSetup } from '@/components/mealPlans/openSetup';
+import { useCanEditWeek } from '@/components/mealPlans/planHooks';
+import { UnplannedWeek } from '@/components/mealPlans/UnplannedWeek';
+import { WeekOverview } from '@/components/mealPlans/WeekOverview';
+import { SyncBanners } from '@/components/sync/SyncBanners';
+import { Button, Screen, WeekNavigator } from '@/components/ui';
+import { useToday } from '@/hooks/useClock';
+import { usePlayerStore, useProfile, useRecords } from '@/store/hooks';
+
+/** From Thursday on, the tab offers to plan next week, in time for the weekend's shopping. */
+const NEXT_WEEK_OFFER_DAY_INDEX = 3;
+
+/** Keyed by the week, so that the selection returns to the current week on Monday. */
+export default function FuelRoute(): ReactElement {
+  const today = useToday();
+  return <FuelTab key={getWeekStart(today)} today={today} />;
+}
+
+function FuelTab({ today }: { today: LocalDate }): ReactElement {
+  const store = usePlayerStore();
+  const { isPro } = useProfile();
+  const currentWeekStart = getWeekStart(today);
+  const nextWeekStart = addLocalDays(currentWeekStart, DAYS_PER_WEEK);
+  const [weekStart, setWeekStart] = useState(currentWeekStart);
+  const canEdit = useCanEditWeek(weekStart);
+
+  const plans = sortBy(useRecords('mealPlans'), ['weekStart']);
+  const plan = plans.find((candidate) => candidate.weekStart === weekStart);
+  const oldestPastPlan = plans.find((candidate) => candidate.weekStart < currentWeekStart);
+  const hasNextWeekPlan = plans.some((candidate) => candidate.weekStart === nextWeekStart);
+  const isLateInWeek = weekStart === currentWeekStart && getDayIndex(today) >= NEXT_WEEK_OFFER_DAY_INDEX;
+
+  function openNextWeekSetup(): void {
+    setWeekStart(nextWeekStart);
+    openSetup(nextWeekStart);
+  }
+
+  const nextWeekButton = isPro && isLateInWeek && !hasNextWeekPlan && (
+    <Button title="Plan next week" icon="calendar-arrow-right" variant="tinted" onPress={openNextWeekSetup} />
+  );
+
+  return (
+    <Screen
+      title="Fuel My Week"
+      actions={
+        plan && canEdit
+          ? [{ icon: 'tune-variant', label: 'Change my meal plan', onPress: () => openSetup(weekStart) }]
+          : []
+      }
+      onRefresh={() => store.sync()}
+    >
+      {plan && <SyncBanners />}
+      {(isPro || plans.length > 0) && (
+        <WeekNavigator
+          weekStart={weekStart}
+          onChange={setWeekStart}
+          firstWeekStart={oldestPastPlan?.weekStart ?? currentWeekStart}
+          lastWeekStart={nextWeekStart}
+        />
+      )}
+      {plan ? (
+        <>
+          {nextWeekButton}
+          <WeekOverview plan={plan} />
+        </>
+      ) : (
+        <UnplannedWeek weekStart={weekStart} secondaryAction={nextWeekButton} />
+      )}
+    </Screen>
+  );
+}

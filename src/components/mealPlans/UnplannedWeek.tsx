@@ -1,0 +1,45 @@
+import { getWeekStart, type LocalDate } from '@hoopfed/core';
+import type { ReactElement, ReactNode } from 'react';
+
+import { OfflineBanner } from '@/components/sync/SyncBanners';
+import { Button, StatusView } from '@/components/ui';
+import { useToday } from '@/hooks/useClock';
+import { useProfile } from '@/store/hooks';
+
+import { FuelPreview } from './FuelPreview';
+import { openSetup } from './openSetup';
+
+export function UnplannedWeek({
+  weekStart,
+  secondaryAction,
+}: {
+  weekStart: LocalDate;
+  secondaryAction: ReactNode;
+}): ReactElement {
+  const { isPro } = useProfile();
+  const currentWeekStart = getWeekStart(useToday());
+
+  if (weekStart < currentWeekStart) {
+    return (
+      <StatusView
+        art="calendar-blank"
+        title="No meal plan that week"
+        message="Use the arrows to find your other weeks."
+      />
+    );
+  }
+  if (!isPro) return <FuelPreview />;
+  return (
+    <>
+      <OfflineBanner message="Connect to build your week." />
+      <StatusView
+        art="silverware-fork-knife"
+        title={weekStart === currentWeekStart ? 'Let’s fuel your week' : 'Get ahead on next week'}
+        message="Get meals from Monday to Sunday that fit your games and your budget, with a shopping list and a prep guide."
+      >
+        <Button title="Plan my meals" onPress={() => openSetup(weekStart)} />
+        {secondaryAction}
+      </StatusView>
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { expect, test } from '../browser/support/fixtures';
+import { createPlayerWithMealPlan, postMealPlan } from '../support/mealPlans';
+import { createPlayer } from '../support/player';
+import { captureScreen } from './captureScreen';
+
+function getButton(page, name) {
+  return page.getByRole('button', { name });
+}
+
+test('Fuel My Week for a free player', async ({ app, backend, page }) => {
+  await app.openPath('/fuel', await createPlayer(backend));
+  await expect(page.getByText('Sample day')).toBeVisible();
+  await captureScreen(page, 'fuel-preview');
+});
+
+test('the meal plan setup', async ({ app, backend, page, context }) => {
+  await app.openPath('/fuel', await createPlayer(backend, { isPro: true, dietaryNeeds: ['nut_allergy'] }));
+  await expect(getButton(page, 'Plan my meals')).toBeVisible();
+  await captureScreen(page, 'fuel-empty');
+
+  await getButton(page, 'Plan my meals').click();
+  await page.getByRole('checkbox', { name: 'Aldi' }).click();
+  await captureScreen(page, 'fuel-setup');
+
+  await context.setOffline(true);
+  await expect(page.getByText('You’re offline.').last()).toBeVisible();
+  await page.getByText('These always come before').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'fuel-setup-offline');
+});
+
+test('a planned week', async ({ app, backend, page }) => {
+  const player = await createPlayer(backend, { isPro: true });
+  await player.addEvent({ type: 'practice', title: 'Practice', opponent: null, startsAt: '2027-01-12T17:00:00-05:00' });
+  await player.addEvent({ startsAt: '2027-01-15T19:00:00-05:00' });
+  await player.addEvent({ startsAt: '2027-01-16T14:00:00-05:00' });
+  await postMealPlan(player, { likes: ['pasta'] });
+  await app.openPath('/fuel', player);
+  await expect(page.getByText('Up next')).toBeVisible();
+  await captureScreen(page, 'fuel-week');
+
+  await getButton(page, /^Friday,/).click();
+  await captureScreen(page, 'fuel-day');
+
+  await getButton(page, /^Swap dinner/).click();
+  await expect(getButton(page, /g carbs/).first()).toBeVisible();
+  await captureScreen(page, 'fuel-swap');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, /Dinner ·/).click();
+  await captureScreen(page, 'fuel-recipe');
+});
+
+test('the Shopping List and the Prep Guide', async ({ app, backend, page }) => {
+  const player = await createPlayer(backend, { isPro: true, units: 'imperial' });
+  await postMealPlan(player);
+  await app.openPath('/fuel', player);
+  await getButton(page, /^Shopping list/).click();
+  for (const index of [0, 1, 3]) await page.getByRole('checkbox').nth(index).click();
+  await captureScreen(page, 'fuel-shopping');
+
+  await page.getByText('All prices are estimates.').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'fuel-shopping-pantry');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Prep guide/).click();
+  await page.getByRole('radio', { name: 'Sunday' }).click();
+  await captureScreen(page, 'fuel-prep');
+});
+
+test('a week that is over budget after the needs changed', async ({ app, backend, page, context }) => {
+  const { player } = await createPlayerWithMealPlan(backend, { budget: 30 });
+  await player.request('PATCH', '/profile', { dietaryNeeds: ['dairy_free'] });
+  await app.openPath('/fuel', player);
+  await expect(page.getByText('Your dietary needs changed.')).toBeVisible();
+  await captureScreen(page, 'fuel-week-flagged');
+
+  await getButton(page, /^Thursday,/).click();
+  await captureScreen(page, 'fuel-day-flagged');
+
+  await context.setOffline(true);
+  await getButton(page, /^Swap dinner/).click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'fuel-swap-offline');
+});
