@@ -6,21 +6,19 @@ import { launchApp } from '../support/launchApp';
 import { createPhone } from '../support/phone';
 import { createPlayer } from '../support/player';
 import { describeContract } from '../support/suites';
-import { buildPlan, createPlayerWithPlan, NEXT_MONDAY_NOON, NEXT_WEEK_START } from '../support/training';
+import {
+  buildPlan,
+  completeDrills,
+  createPlayerWithPlan,
+  findSwappableDrill,
+  NEXT_MONDAY_NOON,
+  NEXT_WEEK_START,
+} from '../support/training';
 
 const SUNDAY_EVENING = '2027-01-18T01:00:00.000Z';
 
 function sendCompletion(player, drill, body) {
   return player.request('POST', `/drills/${drill.id}/complete`, body);
-}
-
-/** Returns the first of `drills` that has a swap option, with those options. */
-async function findSwappableDrill(player, drills) {
-  for (const drill of drills) {
-    const { body: options } = await player.request('GET', `/drills/${drill.id}/swaps`);
-    if (options.length > 0) return { drill, options };
-  }
-  throw new Error('No drill has a swap option');
 }
 
 describeContract('building a drill plan', (backend) => {
@@ -61,7 +59,7 @@ describeContract('building a drill plan', (backend) => {
 
   test('a finished week advances the phase of the next one', async () => {
     const { player, plan } = await createPlayerWithPlan(backend, { days: 1 });
-    for (const drill of plan.drills) await sendCompletion(player, drill);
+    await completeDrills(player, plan.drills);
     backend.clock.setTime(NEXT_MONDAY_NOON);
     expect((await buildPlan(player)).body.phase).toBe('build_2');
   });

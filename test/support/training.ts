@@ -9,9 +9,22 @@ export function buildPlan(player, fields = {}) {
   return player.request('POST', '/plans/train', { ...TRAINING_SETUP, ...fields });
 }
 
-export async function createPlayerWithPlan(backend, fields = {}) {
-  const player = await createPlayer(backend, { isPro: true });
+export async function createPlayerWithPlan(backend, fields = {}, playerOptions = {}) {
+  const player = await createPlayer(backend, { isPro: true, ...playerOptions });
   const { status, body } = await buildPlan(player, fields);
   if (status !== 200) throw new Error(`POST /plans/train responded with ${status}: ${body.message}`);
   return { player, plan: body };
+}
+
+export async function completeDrills(player, drills) {
+  for (const { id } of drills) await player.request('POST', `/drills/${id}/complete`);
+}
+
+/** Returns the first of `drills` that has a swap option, with those options. */
+export async function findSwappableDrill(player, drills) {
+  for (const drill of drills) {
+    const { body: options } = await player.request('GET', `/drills/${drill.id}/swaps`);
+    if (options.length > 0) return { drill, options };
+  }
+  throw new Error('No drill has a swap option');
 }

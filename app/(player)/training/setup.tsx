@@ -1,7 +1,5 @@
 import {
   getWeekStart,
-  LEVEL_LABELS,
-  POSITION_LABELS,
   type Profile,
   TRAINING_DAY_COUNTS,
   type TrainingPlan,
@@ -14,9 +12,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { OfflineBanner } from '@/components/sync/SyncBanners';
+import { BuildProgress } from '@/components/training/BuildProgress';
 import { SetupQuestions } from '@/components/training/SetupQuestions';
 import { TrainPreview } from '@/components/training/TrainPreview';
-import { Banner, Button, Screen, StatusView } from '@/components/ui';
+import { Banner, Button, Screen } from '@/components/ui';
 import { formatError } from '@/format';
 import { playSuccessHaptic } from '@/haptics';
 import { useToday } from '@/hooks/useClock';
@@ -64,15 +63,9 @@ export default function TrainingSetupRoute(): ReactElement {
     );
   }
   if (isBuilding) {
-    const playerDescription = `${LEVEL_LABELS[profile.level]} ${POSITION_LABELS[profile.position]}`.toLowerCase();
     return (
       <Screen title={title}>
-        <StatusView
-          art="clipboard-text-outline"
-          title="Building your week"
-          message={`Picking drills for a ${playerDescription} and fitting them around your games.`}
-          isLoading
-        />
+        <BuildProgress isFinished={build.isSuccess} />
       </Screen>
     );
   }

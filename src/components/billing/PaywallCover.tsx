@@ -32,6 +32,7 @@ const useStyles = createStyleHook((colors) => ({
   cover: {
     gap: 4,
     padding: SPACING.inset,
+    paddingVertical: 28,
     paddingRight: 112,
     overflow: 'hidden',
     backgroundColor: colors.slateFill,

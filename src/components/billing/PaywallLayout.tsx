@@ -1,15 +1,22 @@
+import { FREE_SCANS_PER_DAY, XP_POINTS } from '@hoopfed/core';
 import type { ReactElement, ReactNode } from 'react';
 
-import { Card, Screen } from '@/components/ui';
+import { type IconName, IconTile, ListGroup, ListRow, Screen } from '@/components/ui';
 
-import { type Benefit, BenefitList } from './BenefitList';
 import { PaywallCover } from './PaywallCover';
 
-const PRO_BENEFITS: Benefit[] = [
-  { icon: 'basketball', text: 'A drill week for your position and level, with XP for every drill' },
-  { icon: 'camera', text: 'Unlimited meal scans' },
-  { icon: 'silverware-fork-knife', text: 'A 7-day meal plan with full recipes' },
-  { icon: 'cart-outline', text: 'A shopping list and a prep guide' },
+const PRO_FEATURES: { icon: IconName; title: string; subtitle: string }[] = [
+  {
+    icon: 'basketball',
+    title: 'Your drill week',
+    subtitle: `Guided sessions for your position and level, with ${XP_POINTS.drill} XP a drill`,
+  },
+  { icon: 'camera', title: 'Unlimited meal scans', subtitle: `Score every meal, not just ${FREE_SCANS_PER_DAY} a day` },
+  {
+    icon: 'silverware-fork-knife',
+    title: 'Fuel My Week',
+    subtitle: 'Seven days of recipes on your budget, with a shopping list and a prep guide',
+  },
 ];
 
 interface PaywallLayoutProps {
@@ -27,9 +34,11 @@ export function PaywallLayout({
 }: PaywallLayoutProps): ReactElement {
   return (
     <Screen title="Hoopfed Pro" cover={<PaywallCover title={title} message={message} />} footer={footer}>
-      <Card>
-        <BenefitList benefits={PRO_BENEFITS} />
-      </Card>
+      <ListGroup>
+        {PRO_FEATURES.map(({ icon, ...rowProps }) => (
+          <ListRow key={icon} leading={<IconTile name={icon} />} {...rowProps} />
+        ))}
+      </ListGroup>
       {children}
     </Screen>
   );

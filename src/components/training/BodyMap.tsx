@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Body, { type Slug } from 'react-native-body-highlighter';
 import { z } from 'zod';
 
-import { Badge, Button, Card, GroupLabel, Row } from '@/components/ui';
+import { Badge, Card, GroupLabel, IconButton, Row } from '@/components/ui';
 import { SPACING, useColors } from '@/theme';
 
 import { useStoredValue } from './useStoredValue';
@@ -39,7 +39,7 @@ const SLUGS = Object.keys(REGIONS_BY_SLUG) as Slug[];
 const SIDES = ['front', 'back'] as const;
 /** This many of the most loaded regions get the full color. */
 const PRIMARY_REGION_COUNT = 2;
-const FIGURE_SCALE = 0.52;
+const FIGURE_SCALE = 0.56;
 const figureSchema = z.enum(['male', 'female']).catch('male');
 
 /** `regions` are ordered from the most to the least loaded. */
@@ -80,12 +80,14 @@ export function BodyMap({ regions }: { regions: BodyRegion[] }): ReactElement {
             ))}
           </View>
         </Row>
-        <Button
-          title={`Show ${otherFigure} figure`}
-          icon={`human-${otherFigure}`}
-          variant="text"
-          onPress={() => setFigure(otherFigure)}
-        />
+        <View style={styles.figureToggle}>
+          <IconButton
+            icon="human-male-female"
+            label={`Show ${otherFigure} figure`}
+            color="muted"
+            onPress={() => setFigure(otherFigure)}
+          />
+        </View>
       </Card>
     </>
   );
@@ -94,5 +96,6 @@ export function BodyMap({ regions }: { regions: BodyRegion[] }): ReactElement {
 const styles = StyleSheet.create({
   map: { flexWrap: 'wrap', justifyContent: 'space-evenly', rowGap: SPACING.gap },
   figures: { pointerEvents: 'none' },
+  figureToggle: { position: 'absolute', right: 0, bottom: 0 },
   badges: { alignItems: 'flex-start', gap: 6 },
 });

@@ -56,7 +56,7 @@ export function CourtDiagram({ diagram }: { diagram: DrillDiagram }): ReactEleme
           ))}
         </Svg>
       </View>
-      <Row aria-hidden gap={SPACING.gutter} style={styles.legend}>
+      <Row aria-hidden gap={SPACING.gap} style={styles.legend}>
         <LegendItem label={spots.length > 1 ? 'Spots' : 'Start'}>
           <SpotMark point={[1.7, 1.7]} />
         </LegendItem>

@@ -41,7 +41,15 @@ export function DrillDetail({ drill }: { drill: Drill }): ReactElement {
   }
 
   if (timer && canComplete && !drill.completedAt) {
-    return <TimerScreen drill={drill} timer={timer} onTimerChange={setTimer} onComplete={handleComplete} />;
+    return (
+      <TimerScreen
+        drill={drill}
+        timer={timer}
+        onTimerChange={setTimer}
+        onComplete={handleComplete}
+        onBack={() => setTimer(null)}
+      />
+    );
   }
   const swapAction = { icon: 'swap-horizontal', label: 'Swap this drill', onPress: () => setIsSwapping(true) } as const;
   return (

@@ -23,7 +23,10 @@ export function DrillSteps({ drill }: { drill: Drill }): ReactElement {
     <>
       <GroupLabel text="How to do it" />
       <Card>
-        <Text variant="strong">{drill.instructions}</Text>
+        <View accessible>
+          <Text variant="subheading">{drill.name}</Text>
+          <Text color="muted">{drill.instructions}</Text>
+        </View>
         <LabeledNote icon="map-marker" tone="muted" label="Set-up" text={drill.setup} />
         {drill.equipment.length > 0 && (
           <Row gap={6} style={styles.equipment}>

@@ -6,6 +6,7 @@ import { Button, StatusView } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
 import { useProfile } from '@/store/hooks';
 
+import { ReadOnlyBanner } from './ReadOnlyBanner';
 import { TrainPreview } from './TrainPreview';
 
 interface EmptyWeekProps {
@@ -24,7 +25,14 @@ export function EmptyWeek({ weekStart, hasOtherPlans, onSetUp }: EmptyWeekProps)
       <StatusView art="calendar-blank" title="No plan that week" message="Use the arrows to find your other weeks." />
     );
   }
-  if (!isPro) return <TrainPreview />;
+  if (!isPro) {
+    return (
+      <>
+        {hasOtherPlans && <ReadOnlyBanner date={weekStart} />}
+        <TrainPreview />
+      </>
+    );
+  }
   return (
     <>
       <OfflineBanner message="Connect to build your week." />

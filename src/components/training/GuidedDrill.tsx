@@ -26,6 +26,11 @@ export function GuidedDrill({ drill, progress, onSkip }: GuidedDrillProps): Reac
   const [timer, setTimer] = useDrillTimer(drill);
   const handleComplete = useDrillCompletion(drill.id);
 
+  function skipRunningDrill(): void {
+    setTimer(null);
+    onSkip();
+  }
+
   if (timer === undefined) return null;
   if (timer) {
     return (
@@ -35,6 +40,10 @@ export function GuidedDrill({ drill, progress, onSkip }: GuidedDrillProps): Reac
         progress={progress}
         onTimerChange={setTimer}
         onComplete={handleComplete}
+        actions={[
+          { icon: 'stop', label: 'Stop the timer', onPress: () => setTimer(null) },
+          { icon: 'skip-next', label: 'Skip this drill', onPress: skipRunningDrill },
+        ]}
       />
     );
   }

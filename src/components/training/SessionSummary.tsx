@@ -5,6 +5,8 @@ import { Button, Screen, StatusView, ValueColumns } from '@/components/ui';
 import { formatCount } from '@/format';
 import { navigateBack } from '@/navigation';
 
+import { DrillList } from './DrillList';
+
 interface SessionSummaryProps {
   drills: Drill[];
   onRetrySkipped(): void;
@@ -24,22 +26,22 @@ export function SessionSummary({ drills, onRetrySkipped }: SessionSummaryProps):
             ? 'Good work. Drink some water, and refuel with carbs and protein.'
             : 'These drills stay open for the rest of the week.'
         }
-      >
-        <ValueColumns
-          columns={[
-            { label: 'Drills', value: `${completedDrills.length} of ${drills.length}` },
-            { label: 'Minutes', value: String(sumDrillMinutes(completedDrills)) },
-            { label: 'XP', value: `+${completedDrills.length * XP_POINTS.drill}` },
-          ]}
+      />
+      <ValueColumns
+        columns={[
+          { label: 'Drills', value: `${completedDrills.length} of ${drills.length}` },
+          { label: 'Minutes', value: String(sumDrillMinutes(completedDrills)) },
+          { label: 'XP', value: `+${completedDrills.length * XP_POINTS.drill}` },
+        ]}
+      />
+      {skippedCount > 0 && (
+        <Button
+          title={`Go back to ${formatCount(skippedCount, 'skipped drill')}`}
+          variant="tinted"
+          onPress={onRetrySkipped}
         />
-        {skippedCount > 0 && (
-          <Button
-            title={`Go back to ${formatCount(skippedCount, 'skipped drill')}`}
-            variant="tinted"
-            onPress={onRetrySkipped}
-          />
-        )}
-      </StatusView>
+      )}
+      <DrillList drills={drills} />
     </Screen>
   );
 }

@@ -31,9 +31,9 @@ export function SetupQuestions({ setup, onChange }: SetupQuestionsProps): ReactE
         onChange={(days) => onChange({ ...setup, days })}
       />
       <Question
-        label="How long is a session?"
+        label="How many minutes a session?"
         options={SESSION_LENGTHS_MIN}
-        getTitle={(minutes) => `${minutes} min`}
+        getTitle={String}
         value={setup.sessionMin}
         onChange={(sessionMin) => onChange({ ...setup, sessionMin })}
       />

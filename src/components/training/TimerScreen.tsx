@@ -8,7 +8,7 @@ import {
   type TimerPhase,
 } from '@hoopfed/core';
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
 import { Card, Screen, Text } from '@/components/ui';
 import { useServices } from '@/services/services';
@@ -24,17 +24,23 @@ const END_INTERVAL_TITLES: Record<Exclude<TimerPhase, 'finished'>, string> = {
   rest: 'Skip rest',
 };
 
-interface TimerScreenProps {
+interface TimerScreenProps extends Pick<ComponentProps<typeof Screen>, 'actions' | 'onBack'> {
   drill: Drill;
   timer: DrillTimer;
   /** The session's progress, shown above the timer. */
   progress?: ReactNode;
-  /** Null stops the timer and returns to the drill's instructions. */
-  onTimerChange(timer: DrillTimer | null): void;
+  onTimerChange(timer: DrillTimer): void;
   onComplete(): void;
 }
 
-export function TimerScreen({ drill, timer, progress, onTimerChange, onComplete }: TimerScreenProps): ReactElement {
+export function TimerScreen({
+  drill,
+  timer,
+  progress,
+  onTimerChange,
+  onComplete,
+  ...headerProps
+}: TimerScreenProps): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { clock } = useServices();
   const status = useTimerStatus(timer, drill);
@@ -59,7 +65,7 @@ export function TimerScreen({ drill, timer, progress, onTimerChange, onComplete 
   return (
     <Screen
       title={drill.name}
-      actions={[{ icon: 'stop-circle-outline', label: 'Stop the timer', onPress: () => onTimerChange(null) }]}
+      {...headerProps}
       footer={<ActionBar secondary={getSecondaryAction()} primary={getPrimaryAction()} />}
     >
       {progress}

@@ -5,6 +5,8 @@ import { clamp, range } from 'es-toolkit';
 const MIN_VISIBLE_LENGTH = 30;
 const VISIBLE_MARGIN = 3;
 const SAMPLE_SPACING = 0.2;
+/** Limits how far a long segment bows before a turn. */
+const MAX_HANDLE_LENGTH = 4;
 const WAVE_LENGTH = 1.7;
 const WAVE_AMPLITUDE = 0.4;
 const ARROW_LENGTH = 1.7;
@@ -61,10 +63,11 @@ function sampleCurve(points: CourtPoint[]): CourtPoint[] {
   return points.slice(1).flatMap((end, index) => {
     const start = points[index];
     const distance = getDistance(start, end);
+    const handleLength = Math.min(distance / 3, MAX_HANDLE_LENGTH);
     const controlPoints = [
       start,
-      translatePoint(start, getTangent(points, index), distance / 3),
-      translatePoint(end, getTangent(points, index + 1), -distance / 3),
+      translatePoint(start, getTangent(points, index), handleLength),
+      translatePoint(end, getTangent(points, index + 1), -handleLength),
       end,
     ];
     const sampleCount = Math.ceil(distance / SAMPLE_SPACING);
@@ -74,11 +77,11 @@ function sampleCurve(points: CourtPoint[]): CourtPoint[] {
 
 /** Applies the wave that denotes a dribble. It flattens toward the arrowhead. */
 function applyWave(samples: CourtPoint[]): CourtPoint[] {
-  let travelledDistance = 0;
+  let traveledDistance = 0;
   return samples.map((sample, index) => {
-    travelledDistance += getDistance(samples[Math.max(index - 1, 0)], sample);
+    traveledDistance += getDistance(samples[Math.max(index - 1, 0)], sample);
     const fade = Math.min(1, ((samples.length - 1 - index) * SAMPLE_SPACING) / WAVE_LENGTH);
-    const offset = fade * WAVE_AMPLITUDE * Math.sin((2 * Math.PI * travelledDistance) / WAVE_LENGTH);
+    const offset = fade * WAVE_AMPLITUDE * Math.sin((2 * Math.PI * traveledDistance) / WAVE_LENGTH);
     return translatePoint(sample, getNormal(getTangent(samples, index)), offset);
   });
 }
