@@ -7,7 +7,7 @@ import { createPlayer, getPlatePhoto } from '../support/player';
 import { expect } from './support/fixtures';
 import { getButton, pickPhoto, takePhoto, test } from './support/scan';
 
-const { PLATES_DIR } = process.env;
+const PLATES_DIR = process.env.PLATES_DIR;
 
 function getScoreRing(page, fuelScore) {
   return page.getByRole('img', {

@@ -11,7 +11,13 @@ import { SPACING } from '@/theme';
 import { amountFormSchema, formatAmountInput, listAmountUnits, WEIGHT_PORTIONS } from './amountUnits';
 import { useFoodCatalog } from './useFoodCatalog';
 
-export function AmountForm({ item, onSubmit }: { item: MealItem; onSubmit(grams: number): void }): ReactElement {
+interface AmountFormProps {
+  item: MealItem;
+  onFocus(): void;
+  onSubmit(grams: number): void;
+}
+
+export function AmountForm({ item, onFocus, onSubmit }: AmountFormProps): ReactElement {
   const defaultPortion = WEIGHT_PORTIONS[useProfile().units];
   const portions = listAmountUnits(useFoodCatalog()?.findFood(item.foodId)?.portions ?? [item.portion]);
   const { control, handleSubmit, setValue, resetField, formState } = useForm({
@@ -38,6 +44,7 @@ export function AmountForm({ item, onSubmit }: { item: MealItem; onSubmit(grams:
         inputMode="decimal"
         maxLength={7}
         selectTextOnFocus
+        onFocus={onFocus}
         onSubmitEditing={() => submitAmount()}
       />
       <View role="radiogroup" aria-label="Unit" style={styles.units}>

@@ -23,6 +23,8 @@ interface ItemSheetProps {
 export function ItemSheet({ items, index, isRemovable, onEdit, onClose }: ItemSheetProps): ReactElement | null {
   const catalog = useFoodCatalog();
   const [query, setQuery] = useState('');
+  // The alternatives give way to the keyboard, so that the amount and its Save button stay visible.
+  const [isTypingAmount, setIsTypingAmount] = useState(false);
   const item = items.at(index);
   if (!item) return null;
 
@@ -31,6 +33,7 @@ export function ItemSheet({ items, index, isRemovable, onEdit, onClose }: ItemSh
     onClose();
   }
 
+  const alternatives = catalog?.listFoods(item.alternativeFoodIds) ?? [];
   const isSearching = query.trim() !== '';
   const replaceAction: FoodAction = {
     icon: 'swap-horizontal',
@@ -49,7 +52,7 @@ export function ItemSheet({ items, index, isRemovable, onEdit, onClose }: ItemSh
         <FoodSearchResults query={query} action={replaceAction} />
       ) : (
         <>
-          {item.isUncertain && (
+          {!isTypingAmount && item.isUncertain && (
             <RowCard
               title={`Yes, it’s ${formatInlineFoodName(item.name)}`}
               leading={<FoodIcon food={item} />}
@@ -57,12 +60,12 @@ export function ItemSheet({ items, index, isRemovable, onEdit, onClose }: ItemSh
               onPress={() => submitEdit({ type: 'confirm', index })}
             />
           )}
-          <FoodList
-            label="Or was it"
-            foods={catalog?.listFoods(item.alternativeFoodIds) ?? []}
-            action={replaceAction}
+          {!isTypingAmount && <FoodList label="Or was it" foods={alternatives} action={replaceAction} />}
+          <AmountForm
+            item={item}
+            onFocus={() => setIsTypingAmount(true)}
+            onSubmit={(grams) => submitEdit({ type: 'resize', index, grams })}
           />
-          <AmountForm item={item} onSubmit={(grams) => submitEdit({ type: 'resize', index, grams })} />
           <Text variant="caption" color="muted" align="center">
             {formatInteger(item.kcal)} kcal · {formatInteger(item.proteinG)} g protein · {formatInteger(item.carbsG)} g
             carbs · {formatInteger(item.fatG)} g fat

@@ -1,10 +1,11 @@
-import { getScoreBand, SCORE_PART_LABELS, SCORE_PARTS, type ScoredMeal, scoreMeal } from '@hoopfed/core';
+import { getScoreBand, type ScoredMeal, scoreMeal } from '@hoopfed/core';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AdviceLine, HeroCard, Icon, LabeledBar, Row, ScoreRing, Text, Touchable } from '@/components/ui';
+import { AdviceLine, HeroCard, Icon, Row, Text, Touchable } from '@/components/ui';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
+import { ScoreBreakdown } from './ScoreBreakdown';
 import { ScoreExplanationSheet } from './ScoreExplanationSheet';
 
 export function MealScoreCard({ meal }: { meal: ScoredMeal }): ReactElement {
@@ -24,19 +25,7 @@ export function MealScoreCard({ meal }: { meal: ScoredMeal }): ReactElement {
           <Icon name="chevron-right" color="brand" size={18} />
         </Touchable>
       </Row>
-      <Row gap={SPACING.inset}>
-        <ScoreRing fuelScore={meal.fuelScore} />
-        <View style={styles.parts}>
-          {SCORE_PARTS.map((part) => (
-            <LabeledBar
-              key={part}
-              label={SCORE_PART_LABELS[part]}
-              valueText={String(parts[part])}
-              fraction={parts[part] / 100}
-            />
-          ))}
-        </View>
-      </Row>
+      <ScoreBreakdown score={{ fuelScore: meal.fuelScore, parts }} />
       <AdviceLine text={meal.tip} />
       {isExplanationOpen && <ScoreExplanationSheet input={meal} onClose={() => setIsExplanationOpen(false)} />}
     </HeroCard>
@@ -46,5 +35,4 @@ export function MealScoreCard({ meal }: { meal: ScoredMeal }): ReactElement {
 const styles = StyleSheet.create({
   titleRow: { marginVertical: -SPACING.gap },
   explanationButton: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
-  parts: { flex: 1, gap: 6 },
 });

@@ -7,7 +7,7 @@ import { test as baseTest } from './fixtures';
 
 /** Runs in a Chromium whose camera is permitted and shows the drawn plate. */
 export const test = baseTest.extend({
-  permissions: async ({}, provide) => provide(['camera']),
+  permissions: [['camera'], { scope: 'test' }],
   launchOptions: [
     async ({ launchOptions }, provide) => {
       const directory = await mkdtemp(join(tmpdir(), 'hoopfed-camera-'));
