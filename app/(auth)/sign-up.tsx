@@ -4,9 +4,10 @@ import { type ReactElement, useState } from 'react';
 
 import { EmailField, PasswordField } from '@/components/auth/authFields';
 import { AuthFormScreen } from '@/components/auth/AuthFormScreen';
+import { PrivacyButton } from '@/components/auth/PrivacyButton';
 import { SignUpCodeScreen } from '@/components/auth/SignUpCodeScreen';
 import { useAuthForm } from '@/components/auth/useAuthForm';
-import { Button } from '@/components/ui';
+import { Button, Row } from '@/components/ui';
 import { useServices } from '@/services/services';
 import { requestSignUpCode } from '@/store/actions/account';
 
@@ -40,7 +41,10 @@ export default function SignUpRoute(): ReactElement {
       submitTitle="Send my code"
       form={form}
       secondaryActions={
-        <Button variant="text" title="I already have an account" onPress={() => router.replace('/sign-in')} />
+        <Row isSpread>
+          <Button variant="text" title="I already have an account" onPress={() => router.replace('/sign-in')} />
+          <PrivacyButton />
+        </Row>
       }
     >
       <EmailField

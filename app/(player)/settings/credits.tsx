@@ -21,7 +21,7 @@ const CREDITS: Topic[] = [
   {
     icon: 'line-scan',
     title: 'Image recognition',
-    text: 'Built on the MobileNetV2 network from the NSFWJS project by Infinite Red (MIT License).',
+    text: 'Built on the MobileNetV2 network from the NSFWJS project by Gant Laborde (MIT License).',
   },
   { icon: 'human', title: 'Body map', text: 'The outline comes from react-native-body-highlighter (MIT License).' },
   {

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, HeroCard, type IconName, IconTile, Row, Screen, Text } from '@/components/ui';
+import { Banner, Button, Card, Icon, type IconName, Row, Screen, Text } from '@/components/ui';
 import { SPACING } from '@/theme';
 
+import { CoverPanel } from './CoverPanel';
 import { useAndroidBack } from './useAndroidBack';
 import type { FormSubmission } from './useAuthForm';
 
@@ -39,6 +40,21 @@ export function AuthFormScreen({
     <Screen
       title={title}
       onBack={onBack}
+      cover={
+        <CoverPanel>
+          <Row gap={SPACING.gutter}>
+            <View style={styles.text}>
+              <Text role="heading" aria-level={2} variant="title" color="onFill">
+                {heading}
+              </Text>
+              <Text color="onFill" style={styles.message}>
+                {message}
+              </Text>
+            </View>
+            <Icon name={icon} color="brandArt" size={48} />
+          </Row>
+        </CoverPanel>
+      }
       footer={
         <>
           {form.errorMessage ? <Banner tone="error" icon="alert-circle-outline" message={form.errorMessage} /> : null}
@@ -47,26 +63,14 @@ export function AuthFormScreen({
       }
     >
       {banner}
-      <HeroCard>
-        <Row gap={SPACING.gutter} style={styles.introduction}>
-          <IconTile name={icon} />
-          <View style={styles.text}>
-            <Text role="heading" aria-level={2} variant="heading">
-              {heading}
-            </Text>
-            <Text variant="caption" color="muted">
-              {message}
-            </Text>
-          </View>
-        </Row>
-        {children}
-      </HeroCard>
+      <Card style={styles.fields}>{children}</Card>
       {secondaryActions}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'flex-start', marginBottom: 4 },
+  message: { opacity: 0.82 },
+  fields: { gap: SPACING.gutter },
   text: { flex: 1 },
 });

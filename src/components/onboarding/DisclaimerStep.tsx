@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useProfileField } from '@/components/profile/useProfileField';
 import { DISCLAIMERS } from '@/components/settings/disclaimers';
 import { TopicList } from '@/components/settings/TopicList';
-import { FieldError, Icon, Text, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable } from '@/components/ui';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
 const ACCEPTANCE_TEXT = 'I understand this isn’t medical advice.';
@@ -14,27 +14,24 @@ export function DisclaimerStep(): ReactElement {
 }
 
 export function DisclaimerCheckbox(): ReactElement {
-  const { value: isAccepted, error, onChange } = useProfileField('disclaimerAccepted');
+  const { value: isAccepted, onChange } = useProfileField('disclaimerAccepted');
   return (
-    <>
-      <Touchable
-        role="checkbox"
-        aria-label={ACCEPTANCE_TEXT}
-        aria-checked={isAccepted}
-        onPress={() => onChange(!isAccepted)}
-        style={styles.checkbox}
-      >
-        <Icon
-          name={isAccepted ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          color={isAccepted ? 'brandFill' : 'muted'}
-          size={28}
-        />
-        <Text variant="strong" style={styles.label}>
-          {ACCEPTANCE_TEXT}
-        </Text>
-      </Touchable>
-      <FieldError message={error} />
-    </>
+    <Touchable
+      role="checkbox"
+      aria-label={ACCEPTANCE_TEXT}
+      aria-checked={isAccepted}
+      onPress={() => onChange(!isAccepted)}
+      style={styles.checkbox}
+    >
+      <Icon
+        name={isAccepted ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        color={isAccepted ? 'brandFill' : 'muted'}
+        size={28}
+      />
+      <Text variant="strong" style={styles.label}>
+        {ACCEPTANCE_TEXT}
+      </Text>
+    </Touchable>
   );
 }
 

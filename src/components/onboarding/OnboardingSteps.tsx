@@ -11,7 +11,7 @@ import { useAndroidBack } from '@/components/auth/useAndroidBack';
 import { confirmAge } from '@/components/profile/confirmAge';
 import { getDefaultUnits } from '@/components/profile/measurementText';
 import { buildProfileFormSchema } from '@/components/profile/profileForm';
-import { Banner, Button, Screen } from '@/components/ui';
+import { Banner, Button, FieldError, Screen } from '@/components/ui';
 import { formatError } from '@/format';
 import { useToday } from '@/hooks/useClock';
 import { createProfile, type OnboardingAnswers } from '@/store/actions/profile';
@@ -44,6 +44,7 @@ export function OnboardingSteps(): ReactElement {
     resolver: zodResolver(buildProfileFormSchema(today)),
     defaultValues: { ...EMPTY_VALUES, units: getDefaultUnits(getLocales()[0].regionCode) },
   });
+  const { errors } = form.formState;
   const creation = useMutation({ mutationFn: (answers: OnboardingAnswers) => createProfile(store, answers) });
 
   const step = ONBOARDING_STEPS[stepIndex];
@@ -62,8 +63,8 @@ export function OnboardingSteps(): ReactElement {
   async function completeStep(): Promise<void> {
     Keyboard.dismiss();
     if (!(await form.trigger(step.fieldNames))) {
-      // On a small screen, the errors fit only once the header has scrolled away.
-      scrollRef.current?.scrollTo({ y: headerHeight });
+      if (step.hasInlineErrors) scrollRef.current?.scrollTo({ y: headerHeight });
+      else scrollRef.current?.scrollToEnd();
       return;
     }
 
@@ -88,6 +89,7 @@ export function OnboardingSteps(): ReactElement {
               <Banner tone="error" icon="alert-circle-outline" message={errorMessage} />
             ) : null}
             {isLastStep && <DisclaimerCheckbox />}
+            {!step.hasInlineErrors && <FieldError message={errors[step.fieldNames[0]]?.message} />}
             <Button
               title={isLastStep ? 'Reveal my card' : 'Continue'}
               isLoading={creation.isPending}

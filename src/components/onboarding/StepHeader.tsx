@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
+import { CoverPanel } from '@/components/auth/CoverPanel';
 import type { ProfileFormValues } from '@/components/profile/profileForm';
 import { Row, Text } from '@/components/ui';
 import { createStyleHook, SPACING } from '@/theme';
@@ -20,7 +21,7 @@ export function StepHeader({ stepIndex, onHeightChange }: StepHeaderProps): Reac
   const { position, level } = useWatch<ProfileFormValues>();
   const { title, message } = ONBOARDING_STEPS[stepIndex];
   return (
-    <View onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)} style={styles.header}>
+    <CoverPanel onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
       <Row aria-hidden gap={5}>
         {ONBOARDING_STEPS.map((step, index) => (
           <View key={step.title} style={[styles.segment, index <= stepIndex && styles.reachedSegment]} />
@@ -42,18 +43,11 @@ export function StepHeader({ stepIndex, onHeightChange }: StepHeaderProps): Reac
           <JerseyArt position={position} level={level} />
         </Animated.View>
       </Row>
-    </View>
+    </CoverPanel>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  header: {
-    gap: SPACING.gutter,
-    padding: SPACING.inset,
-    backgroundColor: colors.slateFill,
-    borderBottomLeftRadius: 24,
-    borderBottomRightRadius: 24,
-  },
   segment: { flex: 1, height: 5, borderRadius: 3, backgroundColor: colors.onFill, opacity: 0.2 },
   reachedSegment: { backgroundColor: colors.brandArt, opacity: 1 },
   text: { flex: 1, gap: 2 },

@@ -13,6 +13,8 @@ interface OnboardingStep {
   message: string;
   /** The fields that must be valid before the next step opens. */
   fieldNames: (keyof ProfileFormValues)[];
+  /** False for a step with one required choice, whose error appears above the Continue button. */
+  hasInlineErrors: boolean;
   Content: ComponentType;
 }
 
@@ -21,30 +23,35 @@ export const ONBOARDING_STEPS: OnboardingStep[] = [
     title: 'Start with you',
     message: 'Fuel and water targets fit your body, not an average one.',
     fieldNames: ['birthDate', 'heightCm', 'weightKg'],
+    hasInlineErrors: true,
     Content: BodyStep,
   },
   {
     title: 'Where do you play?',
     message: 'Your position shapes your drills and your game-day fuel.',
     fieldNames: ['position'],
+    hasInlineErrors: false,
     Content: PositionField,
   },
   {
     title: 'What’s your level?',
     message: 'We match the workload to the ball you play today.',
     fieldNames: ['level'],
+    hasInlineErrors: false,
     Content: LevelField,
   },
   {
     title: 'Set your game plan',
-    message: 'What you’re chasing, when you train and how you eat.',
-    fieldNames: ['goals', 'trainingDays', 'dietaryNeeds'],
+    message: 'When you train, how you eat and what you’re chasing.',
+    fieldNames: ['goals'],
+    hasInlineErrors: false,
     Content: RoutineFields,
   },
   {
     title: 'Before tip-off',
     message: 'A few ground rules, then your card is ready.',
     fieldNames: ['disclaimerAccepted'],
+    hasInlineErrors: false,
     Content: DisclaimerStep,
   },
 ];

@@ -66,6 +66,7 @@ function HeightField({ units }: { units: Units }): ReactElement {
             label={label}
             keyboardType="number-pad"
             value={text[name]}
+            hasError={Boolean(heightCm.error)}
             onChangeText={(inputText) => updateText({ ...text, [name]: inputText })}
             style={styles.heightInput}
           />

@@ -17,5 +17,6 @@ const LEVEL_DETAILS: Record<Level, { icon: IconName; description: string }> = {
 const LEVEL_OPTIONS = LEVELS.map((level) => ({ value: level, title: LEVEL_LABELS[level], ...LEVEL_DETAILS[level] }));
 
 export function LevelField(): ReactElement {
-  return <OptionCards {...useProfileField('level')} label="Level" options={LEVEL_OPTIONS} />;
+  const { value, onChange } = useProfileField('level');
+  return <OptionCards value={value} onChange={onChange} label="Level" options={LEVEL_OPTIONS} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { FieldError, Icon, type IconName, IconTile, Text, Touchable } from '@/components/ui';
+import { Icon, type IconName, IconTile, Text, Touchable } from '@/components/ui';
 import { playTapHaptic } from '@/haptics';
 import { CARD_SHADOW, createStyleHook, RADIUS, SPACING } from '@/theme';
 
@@ -10,7 +10,6 @@ interface OptionCardsProps<Value> {
   label: string;
   options: { value: Value; title: string; description: string; icon: IconName }[];
   value: Value | undefined;
-  error: string | undefined;
   onChange(value: Value): void;
 }
 
@@ -19,7 +18,6 @@ export function OptionCards<Value extends string>({
   label,
   options,
   value,
-  error,
   onChange,
 }: OptionCardsProps<Value>): ReactElement {
   const styles = useStyles();
@@ -31,7 +29,6 @@ export function OptionCards<Value extends string>({
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      <FieldError message={error} />
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

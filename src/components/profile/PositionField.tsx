@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
-import { Card, FieldError, Text, Touchable } from '@/components/ui';
+import { Card, Text, Touchable } from '@/components/ui';
 import { playTapHaptic } from '@/haptics';
 import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
@@ -31,7 +31,7 @@ const POSITION_DESCRIPTIONS: Record<Position, string> = {
 
 export function PositionField(): ReactElement {
   const styles = useStyles();
-  const { value, error, onChange } = useProfileField('position');
+  const { value, onChange } = useProfileField('position');
 
   function selectPosition(position: Position): void {
     playTapHaptic();
@@ -39,30 +39,27 @@ export function PositionField(): ReactElement {
   }
 
   return (
-    <>
-      <FieldError message={error} />
-      <Card style={styles.card}>
-        <View role="radiogroup" aria-label="Position" style={styles.court}>
-          <HalfCourtArt />
-          {POSITIONS.map((position) => (
-            <PositionMarker
-              key={position}
-              position={position}
-              isSelected={position === value}
-              onPress={() => selectPosition(position)}
-            />
-          ))}
-        </View>
-        <View aria-live="polite" style={styles.caption}>
-          <Text variant="title" align="center">
-            {value ? POSITION_LABELS[value] : 'Tap your spot'}
-          </Text>
-          <Text color="muted" align="center">
-            {value ? POSITION_DESCRIPTIONS[value] : 'Play a few? Pick the one you play most.'}
-          </Text>
-        </View>
-      </Card>
-    </>
+    <Card style={styles.card}>
+      <View role="radiogroup" aria-label="Position" style={styles.court}>
+        <HalfCourtArt />
+        {POSITIONS.map((position) => (
+          <PositionMarker
+            key={position}
+            position={position}
+            isSelected={position === value}
+            onPress={() => selectPosition(position)}
+          />
+        ))}
+      </View>
+      <View aria-live="polite" style={styles.caption}>
+        <Text variant="title" align="center">
+          {value ? POSITION_LABELS[value] : 'Tap your spot'}
+        </Text>
+        <Text color="muted" align="center">
+          {value ? POSITION_DESCRIPTIONS[value] : 'Play a few? Pick the one you play most.'}
+        </Text>
+      </View>
+    </Card>
   );
 }
 
@@ -88,7 +85,7 @@ function PositionMarker({
         onPress={onPress}
         style={[styles.marker, isSelected && styles.selectedMarker]}
       >
-        <Text variant="heading" color={isSelected ? 'onFill' : 'ink'}>
+        <Text variant="title" maxFontSizeMultiplier={1.2} color={isSelected ? 'onFill' : 'ink'}>
           {position}
         </Text>
       </Touchable>

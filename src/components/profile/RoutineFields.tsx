@@ -26,13 +26,12 @@ const GOAL_ICONS: Record<Goal, IconName> = {
   skills: 'bullseye-arrow',
 };
 
-/** Goals, training days and dietary needs. The form's position must already be set. */
+/** The required goal comes last, so that no player can continue without seeing the dietary needs. */
 export function RoutineFields(): ReactElement {
   const trainingDays = useProfileField('trainingDays');
   const dietaryNeeds = useProfileField('dietaryNeeds');
   return (
     <>
-      <GoalFields />
       <GroupLabel text="Days you usually train" />
       <Card>
         <MultiChoiceChips
@@ -56,10 +55,12 @@ export function RoutineFields(): ReactElement {
           Tips and meal plans stick to foods that fit. Skip this if you eat everything.
         </Text>
       </Card>
+      <GoalFields />
     </>
   );
 }
 
+/** The form's position must already be set. */
 function GoalFields(): ReactElement {
   const position = useProfileField('position').value;
   const goals = useProfileField('goals');
@@ -78,7 +79,6 @@ function GoalFields(): ReactElement {
         label="Main goal"
         options={options}
         value={mainGoal}
-        error={goals.error}
         onChange={(goal) => goals.onChange([goal, ...without(otherGoals, goal)])}
       />
       {mainGoal && (
