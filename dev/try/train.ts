@@ -11,6 +11,7 @@ import {
   positionSchema,
   trainingSetupSchema,
 } from '@hoopfed/core';
+import { snakeCase } from 'es-toolkit';
 import { z } from 'zod';
 
 import { planTrainingWeek, type TrainingWeekRequest } from '../../server/src/training/planner';
@@ -20,9 +21,16 @@ import type { TryCommand } from './main';
 const WEEK_START = '2027-01-04';
 const EVENT_TIME = '19:00';
 
+/** Converts spellings such as "High school" and "semi-pro" to enum values. */
+function normalizeEnumValue(value: unknown): unknown {
+  return typeof value === 'string' ? snakeCase(value) : value;
+}
+
 const inputSchema = trainingSetupSchema.partial({ hasHoop: true }).extend({
-  position: positionSchema,
-  level: levelSchema,
+  position: z.string('Pick your position.').trim().toUpperCase().pipe(positionSchema),
+  level: z.preprocess(normalizeEnumValue, levelSchema),
+  location: z.preprocess(normalizeEnumValue, trainingSetupSchema.shape.location),
+  focus: z.preprocess(normalizeEnumValue, trainingSetupSchema.shape.focus),
   gameDays: z.array(dayIndexSchema).default([]),
   practiceDays: z.array(dayIndexSchema).default([]),
   trainingDays: z.array(dayIndexSchema).default([]),

@@ -44,19 +44,21 @@ function createDestinationSlot(
   source: SessionSlot,
   toDayIndex: number,
   otherSlots: SessionSlot[],
-  otherDrills: DrillDraft[],
+  weekDrills: DrillDraft[],
 ): SessionSlot {
   const maxIntensity = getMaxIntensity(context, toDayIndex, otherSlots);
   const intensityIndex = Math.min(
     SESSION_INTENSITIES.indexOf(source.intensity),
     SESSION_INTENSITIES.indexOf(maxIntensity),
   );
-  const targetMinutes = Math.min(source.targetMinutes, getDayMinutes(context, toDayIndex));
-  const availableMinutes = (context.youthLimit?.drillMinutes ?? Infinity) - sumMinutes(otherDrills);
+  const sourceMinutes = sumMinutes(listSessionDrills(weekDrills, source.dayIndex));
+  const spareMinutes = Math.max(0, (context.youthLimit?.drillMinutes ?? Infinity) - sumMinutes(weekDrills));
+  const limitMinutes = sourceMinutes + spareMinutes;
+  const targetMinutes = Math.min(source.targetMinutes, getDayMinutes(context, toDayIndex), limitMinutes);
   return createSlot(
     { dayIndex: toDayIndex, intensity: SESSION_INTENSITIES[intensityIndex] },
     targetMinutes,
-    Math.max(targetMinutes, availableMinutes),
+    limitMinutes,
   );
 }
 
@@ -72,7 +74,7 @@ export function moveSession(request: WeekEditRequest, fromDayIndex: number, toDa
   const existingViolations = findWeekViolations(context, currentWeek, currentSlots);
   const [[source], otherSlots] = partition(currentSlots, (slot) => slot.dayIndex === fromDayIndex);
   const [sourceDrills, otherDrills] = partition(currentWeek.drills, (drill) => drill.dayIndex === fromDayIndex);
-  const destination = createDestinationSlot(context, source, toDayIndex, otherSlots, otherDrills);
+  const destination = createDestinationSlot(context, source, toDayIndex, otherSlots, currentWeek.drills);
   const slots = [...otherSlots, destination];
   const { localDate } = context.calendar[toDayIndex];
   const movedDrills = sourceDrills.map((drill) => ({ ...drill, dayIndex: toDayIndex, localDate }));

@@ -1,5 +1,5 @@
 import { DRILL_BLOCKS, drillCategorySchema, SESSION_INTENSITIES } from '@hoopfed/core';
-import { maxBy, minBy, partition, sortBy } from 'es-toolkit';
+import { minBy, partition, sortBy } from 'es-toolkit';
 
 import { DRILL_TOPICS, findLibraryDrill, type LibraryDrill, type PositionGroup } from '../../../data/drills';
 import type { WeekContext } from './context';
@@ -14,7 +14,7 @@ import {
   type SearchState,
   SELECTION_SCORES,
 } from './selectionScore';
-import { getDrillIntensity, getLoadCapacity, isAllowedInSlot } from './sessionRules';
+import { getDrillIntensity, getLoadCapacity } from './sessionRules';
 import type { DrillDraft, SessionSlot } from './types';
 import { getPositionShare } from './weekRules';
 
