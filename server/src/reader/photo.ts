@@ -36,7 +36,7 @@ async function readHeader(bytes: Uint8Array): Promise<{ format: string; width: n
 }
 
 /** sharp writes no metadata unless asked to, so the output has no EXIF or GPS tags. */
-export function resizeToJpeg(bytes: Uint8Array, maxEdgePx: number): Promise<Buffer> {
+function resizeToJpeg(bytes: Uint8Array, maxEdgePx: number): Promise<Buffer> {
   return sharp(bytes, { autoOrient: true, failOn: 'error' })
     .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
