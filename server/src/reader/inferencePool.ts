@@ -25,6 +25,8 @@ export function createInferencePool({ workerUrl, workerCount, onFailure }: Infer
     filename: workerUrl.href,
     minThreads: workerCount,
     maxThreads: workerCount,
+    // The worker registers its own TypeScript loader, which conflicts with one inherited from the command line.
+    execArgv: [],
   });
   pool.on('error', onFailure);
   let pendingCount = 0;

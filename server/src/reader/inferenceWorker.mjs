@@ -1,4 +1,4 @@
-// A worker thread does not inherit the main thread's TypeScript loader, so its entry point is JavaScript.
+// Node starts a worker thread without a TypeScript loader, so this entry point is JavaScript.
 import { once } from 'es-toolkit';
 import { tsImport } from 'tsx/esm/api';
 
