@@ -1,14 +1,15 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, use } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { navigateBack } from '@/navigation';
-import { createStyleHook, SPACING, useColors } from '@/theme';
+import { createStyleHook, SPACING } from '@/theme';
 
 import { IconButton } from './Button';
 import type { IconName } from './Icon';
 import { Text } from './Text';
+import { useRefreshControl } from './useRefreshControl';
 
 /** Keeps the end of the content clear of `floatingAction`. */
 const FLOATING_ACTION_CLEARANCE = 72;
@@ -44,19 +45,13 @@ export function Screen({
   scrollRef,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(onRefresh);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const handleBack = onBack === undefined && !isTab ? navigateBack : onBack;
   const bottomInset = isTab ? 0 : insets.bottom;
   const contentBottomPadding =
     SPACING.inset + (footer ? 0 : bottomInset) + (floatingAction ? FLOATING_ACTION_CLEARANCE : 0);
-
-  async function refreshContent(): Promise<void> {
-    setIsRefreshing(true);
-    await onRefresh?.().finally(() => setIsRefreshing(false));
-  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -83,16 +78,7 @@ export function Screen({
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}
-            refreshControl={
-              onRefresh && (
-                <RefreshControl
-                  refreshing={isRefreshing}
-                  onRefresh={refreshContent}
-                  tintColor={colors.brandFill}
-                  colors={[colors.brandFill]}
-                />
-              )
-            }
+            refreshControl={refreshControl}
           >
             {cover}
             <View style={[styles.content, { paddingBottom: contentBottomPadding }]}>{children}</View>

@@ -9,6 +9,7 @@ export * from './Icon';
 export * from './ListRow';
 export * from './OverlayHost';
 export * from './ProgressBar';
+export * from './RefreshableList';
 export * from './Row';
 export * from './ScoreRing';
 export * from './Screen';
