@@ -6,8 +6,7 @@ import { LeaderboardRowCard } from '@/components/leaderboard/LeaderboardRowCard'
 import { LeaderboardStatus } from '@/components/leaderboard/LeaderboardStatus';
 import { LeaderboardSwitch } from '@/components/leaderboard/LeaderboardSwitch';
 import { HandleRow } from '@/components/rank/HandleRow';
-import { RefreshableList } from '@/components/rank/RefreshableList';
-import { Banner, GroupLabel, ListGroup, Screen } from '@/components/ui';
+import { Banner, GroupLabel, ListGroup, RefreshableList, Screen } from '@/components/ui';
 import { fetchLeaderboard } from '@/store/actions/rank';
 import { usePlayerState, usePlayerStore, useProfile } from '@/store/hooks';
 

@@ -25,7 +25,7 @@ export default function StatsRoute(): ReactElement {
 
   function renderSeason(): ReactElement {
     if (!isHistoryLoaded) return <StatusView art="chart-box" title="Loading your season" isLoading />;
-    if (stats) return <SeasonOverview stats={stats} />;
+    if (stats) return <SeasonOverview key={season} stats={stats} />;
     return (
       <StatusView
         art="chart-box"
@@ -40,7 +40,7 @@ export default function StatsRoute(): ReactElement {
   return (
     <Screen
       title="Stat Card"
-      isScrollable={false}
+      isScrollable={stats === null}
       actions={[{ icon: 'calendar-range', label: 'Pick a season', onPress: () => setIsPickerOpen(true) }]}
     >
       {renderSeason()}

@@ -4,10 +4,9 @@ import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 
-import { RefreshableList } from '@/components/rank/RefreshableList';
 import { XpEventRow } from '@/components/rank/XpEventRow';
 import { XpSummary } from '@/components/rank/XpSummary';
-import { Button, GroupLabel, Screen, StatusView } from '@/components/ui';
+import { Button, GroupLabel, RefreshableList, Screen, StatusView } from '@/components/ui';
 import { formatDate, formatRelativeDate } from '@/format';
 import { useToday } from '@/hooks/useClock';
 import { useServices } from '@/services/services';

@@ -25,7 +25,7 @@ test('a consistent box score has no warning', () => {
 
 test('a points mismatch names both totals', () => {
   expect(listBoxScoreWarnings(buildGameInput({ pts: 22 }))).toEqual([
-    { type: 'points', message: 'Points are 22, but your made shots add up to 20.' },
+    { type: 'points', message: 'Check your points: your shots add up to 20, not 22.' },
   ]);
 });
 

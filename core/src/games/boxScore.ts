@@ -26,7 +26,7 @@ export function listBoxScoreWarnings(boxScore: BoxScore): BoxScoreWarning[] {
   const shotPoints = countShotPoints(boxScore);
   const warnings: BoxScoreWarning[] = [];
   if (pts !== shotPoints) {
-    warnings.push({ type: 'points', message: `Points are ${pts}, but your made shots add up to ${shotPoints}.` });
+    warnings.push({ type: 'points', message: `Check your points: your shots add up to ${shotPoints}, not ${pts}.` });
   }
   if (tpa > fga) {
     warnings.push({

@@ -34,6 +34,7 @@ import { usePlayerStore } from '@/store/hooks';
 import { OfflineBanner } from '../sync/SyncBanners';
 import { BoxScoreFields } from './BoxScoreFields';
 import { BoxScoreWarningBanner } from './BoxScoreWarningBanner';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 interface GameFormProps {
   mode: 'create' | 'edit';
@@ -52,38 +53,30 @@ export function GameForm({ mode, draft, children }: GameFormProps): ReactElement
   });
   const { isDirty, isSubmitting } = form.formState;
   const disableDiscardGuard = useDiscardGuard(isDirty);
-  const hasWriteStarted = useRef(false);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // A second tap can arrive before `isSubmitting` has disabled the button.
+  const hasSaveStarted = useRef(false);
   const isNew = mode === 'create';
-
-  /** Runs at most one successful write per form, however often a button is tapped. */
-  async function commitWrite(write: () => Promise<void>, onSuccess: () => void): Promise<void> {
-    if (hasWriteStarted.current) return;
-    hasWriteStarted.current = true;
-    try {
-      await write();
-    } catch (error) {
-      hasWriteStarted.current = false;
-      showErrorToast(error);
-      return;
-    }
-    Keyboard.dismiss();
-    disableDiscardGuard();
-    onSuccess();
-  }
 
   async function submitGame(fields: GameFormResult): Promise<void> {
     if (BOX_SCORE_FIELDS.every((name) => form.getValues(name) === '')) {
       form.setError('pts', { message: 'Add your numbers first. Blank boxes count as 0.' }, { shouldFocus: true });
       return;
     }
-    await commitWrite(
-      () => saveGame(store, { ...fields, id: draft.id, eventId: draft.eventId }),
-      () => {
-        playSuccessHaptic();
-        showToast(isNew ? `Game saved. +${XP_POINTS.game} XP` : 'Box score updated.');
-        router.dismissTo({ pathname: '/stats', params: { season: getSeason(fields.playedOn) } });
-      },
-    );
+    if (hasSaveStarted.current) return;
+    hasSaveStarted.current = true;
+    try {
+      await saveGame(store, { ...fields, id: draft.id, eventId: draft.eventId });
+    } catch (error) {
+      hasSaveStarted.current = false;
+      showErrorToast(error);
+      return;
+    }
+    Keyboard.dismiss();
+    playSuccessHaptic();
+    showToast(isNew ? `Game saved. +${XP_POINTS.game} XP` : 'Box score updated.');
+    disableDiscardGuard();
+    router.dismissTo({ pathname: '/stats', params: { season: getSeason(fields.playedOn) } });
   }
 
   async function confirmDeletion(): Promise<void> {
@@ -94,13 +87,10 @@ export function GameForm({ mode, draft, children }: GameFormProps): ReactElement
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await commitWrite(
-      () => deleteGame(store, draft.id),
-      () => {
-        showToast('Game deleted.');
-        navigateBack();
-      },
-    );
+    // Leaves first, so that the route does not show its missing-game state.
+    disableDiscardGuard();
+    navigateBack();
+    await deleteGame(store, draft.id).then(() => showToast('Game deleted.'), showErrorToast);
   }
 
   return (
@@ -110,7 +100,8 @@ export function GameForm({ mode, draft, children }: GameFormProps): ReactElement
         actions={isNew ? [] : [{ icon: 'trash-can-outline', label: 'Delete game', onPress: confirmDeletion }]}
         footer={
           <>
-            <BoxScoreWarningBanner />
+            {/* Above an open keyboard the banner would leave no room for the fields. */}
+            {!isKeyboardVisible && <BoxScoreWarningBanner />}
             <Button
               title={isNew ? `Save game · +${XP_POINTS.game} XP` : 'Save changes'}
               isLoading={isSubmitting}
@@ -122,6 +113,7 @@ export function GameForm({ mode, draft, children }: GameFormProps): ReactElement
         <OfflineBanner message="This game is saved here and syncs later." />
         {children}
         <BoxScoreFields />
+        {isKeyboardVisible && <BoxScoreWarningBanner />}
         <Card style={styles.details}>
           <Controller
             control={form.control}

@@ -8,7 +8,7 @@ import { CardScaleContext } from '../rank/CardText';
 import { STAT_CARD_LAYOUT } from './StatCardBackground';
 
 const WIDTH = STAT_CARD_LAYOUT.width - 2 * STAT_CARD_LAYOUT.padding;
-const HEIGHT = 46;
+const HEIGHT = 38;
 const MIN_BAR_HEIGHT = 2;
 /** A short season leaves empty columns, so that its bars stay narrow. */
 const MIN_COLUMN_COUNT = 12;

@@ -24,6 +24,12 @@ interface SeasonCardProps {
   ref?: Ref<View>;
 }
 
+/** The three averages share one row, so longer numbers get smaller type. */
+function getAverageFontSize({ pts, reb, ast }: SeasonStats['averages']): number {
+  if (Math.max(pts, reb, ast) >= 100) return 42;
+  return reb >= 10 ? 48 : 54;
+}
+
 function describePercent(label: string, percent: number | null): string {
   return `${label} ${percent === null ? 'not attempted' : `${formatStat(percent)}%`}`;
 }
@@ -48,8 +54,7 @@ export function SeasonCard({ profile, stats, width, ref }: SeasonCardProps): Rea
   const { handle, position, level, tier } = profile;
   const { season, games, averages, percents, highPoints, bestGame } = stats;
   const scale = width / STAT_CARD_LAYOUT.width;
-  const hasThreeDigitAverage = Math.max(averages.pts, averages.reb, averages.ast) >= 100;
-  const averageSize = hasThreeDigitAverage ? 44 : 58;
+  const averageSize = getAverageFontSize(averages);
   return (
     <View
       ref={ref}
@@ -97,7 +102,10 @@ export function SeasonCard({ profile, stats, width, ref }: SeasonCardProps): Rea
             <Figure label="FT%" value={formatStat(percents.freeThrow)} size={26} />
             <Figure label="MPG" value={formatStat(averages.minutes)} size={26} />
           </View>
-          <PointsTrend stats={stats} />
+          <View style={{ gap: 4 * scale }}>
+            <Label text="Points by game" color={HEADING_COLOR} />
+            <PointsTrend stats={stats} />
+          </View>
           <View style={styles.row}>
             <View>
               <Label text={`Best game · ${formatDate(bestGame.playedOn, 'MMM d')}`} color={HEADING_COLOR} />

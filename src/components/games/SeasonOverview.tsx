@@ -3,12 +3,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Badge, Button, GroupLabel, Row, RowCard, Text } from '@/components/ui';
+import { Badge, Button, GroupLabel, RefreshableList, Row, RowCard, Text } from '@/components/ui';
 import { formatDate } from '@/format';
 import { usePlayerStore, useProfile } from '@/store/hooks';
-import { RADIUS, SPACING } from '@/theme';
+import { RADIUS, SPACING, useColors } from '@/theme';
 
-import { RefreshableList } from '../rank/RefreshableList';
 import { SyncBanners } from '../sync/SyncBanners';
 import { describeStatLine, formatGameTitle, formatStatLine } from './gameText';
 import { PointsChart } from './PointsChart';
@@ -21,6 +20,7 @@ const MAX_CARD_WIDTH = 420;
 export function SeasonOverview({ stats }: { stats: SeasonStats }): ReactElement {
   const store = usePlayerStore();
   const profile = useProfile();
+  const colors = useColors();
   const cardWidth = Math.min(MAX_CARD_WIDTH, useWindowDimensions().width - 2 * SPACING.gutter);
   const { offscreenCard, isSharing, shareCard } = useSeasonCardExport(profile, stats);
   return (
@@ -33,7 +33,7 @@ export function SeasonOverview({ stats }: { stats: SeasonStats }): ReactElement 
         ListHeaderComponent={
           <>
             <SyncBanners />
-            <View style={styles.cardFrame}>
+            <View style={[styles.cardFrame, { boxShadow: `0 0 0 1px ${colors.line}` }]}>
               <SeasonCard profile={profile} stats={stats} width={cardWidth} />
             </View>
             <Row style={styles.buttons}>
@@ -52,7 +52,7 @@ export function SeasonOverview({ stats }: { stats: SeasonStats }): ReactElement 
                 style={styles.button}
               />
             </Row>
-            <PointsChart key={stats.season} stats={stats} />
+            {stats.games.length > 1 && <PointsChart stats={stats} />}
             <GroupLabel text="Games" />
           </>
         }

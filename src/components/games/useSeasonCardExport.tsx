@@ -24,7 +24,7 @@ interface SeasonCardExport {
  */
 export function useSeasonCardExport(profile: Profile, stats: SeasonStats): SeasonCardExport {
   const { sharing } = useServices();
-  const pixelRatio = useWindowDimensions().scale;
+  const width = EXPORT_WIDTH_PX / useWindowDimensions().scale;
   const cardRef = useRef<View>(null);
   const mutation = useMutation({
     async mutationFn() {
@@ -36,11 +36,12 @@ export function useSeasonCardExport(profile: Profile, stats: SeasonStats): Seaso
       }
     },
     onError: showErrorToast,
+    gcTime: 0,
   });
   return {
     offscreenCard: (
-      <View aria-hidden style={styles.offscreen}>
-        <SeasonCard ref={cardRef} profile={profile} stats={stats} width={EXPORT_WIDTH_PX / pixelRatio} />
+      <View aria-hidden style={[styles.offscreen, { left: -2 * width }]}>
+        <SeasonCard ref={cardRef} profile={profile} stats={stats} width={width} />
       </View>
     ),
     isSharing: mutation.isPending,
@@ -49,5 +50,5 @@ export function useSeasonCardExport(profile: Profile, stats: SeasonStats): Seaso
 }
 
 const styles = StyleSheet.create({
-  offscreen: { position: 'absolute', bottom: 0, left: -2 * EXPORT_WIDTH_PX },
+  offscreen: { position: 'absolute', bottom: 0 },
 });

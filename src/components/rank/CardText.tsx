@@ -7,7 +7,7 @@ import { CARD_TEXT_COLORS } from './art/palettes';
 
 const LINE_HEIGHT_RATIO = 1.22;
 /** An upper bound on a handle's mean glyph width in the display font, as a fraction of the font size. */
-const GLYPH_WIDTH_RATIO = 0.48;
+const GLYPH_WIDTH_RATIO = 0.5;
 
 /** A card's rendered width divided by the width of its layout. */
 export const CardScaleContext = createContext(1);

@@ -32,7 +32,7 @@ function useCanInterrupt(): boolean {
 function getUpgradeMessage(tier: number): string {
   const nextTier = TIERS.at(tier + 1);
   if (!nextTier) return 'The top tier. You earned every point of it.';
-  return `You earned a new card. Next up: ${nextTier.name} at ${formatInteger(nextTier.minimumXp)} XP.`;
+  return `You earned a new card.\nNext up: ${nextTier.name} at ${formatInteger(nextTier.minimumXp)} XP.`;
 }
 
 /** Plays the card upgrade once for each newly earned tier. */

@@ -10,7 +10,7 @@ import { PlayerCard } from './PlayerCard';
 import { TierCrest } from './TierCrest';
 
 const MAX_CREST_SIZE = 48;
-const PREVIEW_HEIGHT_FRACTION = 0.45;
+const PREVIEW_HEIGHT_FRACTION = 0.43;
 
 /** All tiers in one row. It opens a sheet that previews each tier's card. */
 export function TierLadder({ profile }: { profile: Profile }): ReactElement {

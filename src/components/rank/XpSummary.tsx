@@ -41,7 +41,7 @@ export function XpSummary({ events }: { events: XpEvent[] }): ReactElement {
         );
       })}
       <AdviceLine
-        text={`A meal earns ${XP_POINTS.meal} XP, a drill ${XP_POINTS.drill} and a game ${XP_POINTS.game}.`}
+        text={`Earn ${XP_POINTS.meal} XP for each meal, ${XP_POINTS.drill} for each drill and ${XP_POINTS.game} for each game.`}
       />
     </HeroCard>
   );
