@@ -24,3 +24,17 @@ export function buildGameInput(fields = {}) {
 export function logGame(player, fields) {
   return player.request('POST', '/games', buildGameInput(fields));
 }
+
+/** The accessible name of each Game Log input, in reading order. */
+export const BOX_SCORE_LABELS = {
+  minutes: 'Minutes',
+  pts: 'Points',
+  reb: 'Rebounds',
+  ast: 'Assists',
+  fgm: 'Field goals made',
+  fga: 'Field goals attempted',
+  tpm: 'Threes made',
+  tpa: 'Threes attempted',
+  ftm: 'Free throws made',
+  fta: 'Free throws attempted',
+};
