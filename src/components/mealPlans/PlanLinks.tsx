@@ -2,7 +2,7 @@ import { formatMoney, type MealPlan } from '@hoopfed/core';
 import { sumBy, uniqBy } from 'es-toolkit';
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Icon, type IconName, Row, Text } from '@/components/ui';
 import { formatCount } from '@/format';
@@ -10,6 +10,9 @@ import { SPACING } from '@/theme';
 
 import { formatPrepTime } from './mealDisplay';
 import { useShoppingItems } from './planHooks';
+
+/** Multiplied by the font scale. The tiles stack when two do not fit in a row. */
+const MIN_TILE_WIDTH = 150;
 
 /** The tiles that open the Shopping List and the Prep Guide. */
 export function PlanLinks({ plan }: { plan: MealPlan }): ReactElement {
@@ -42,8 +45,9 @@ interface LinkTileProps {
 }
 
 function LinkTile({ icon, title, subtitle, href }: LinkTileProps): ReactElement {
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Card label={`${title}, ${subtitle}`} onPress={() => router.push(href)} style={styles.tile}>
+    <Card label={`${title}, ${subtitle}`} onPress={() => router.push(href)} style={[styles.tile, { flexBasis }]}>
       <Row gap={6}>
         <Icon name={icon} color="brand" size={20} />
         <Text variant="strong">{title}</Text>

@@ -2,19 +2,9 @@ import { findMealConflicts, PLANNED_MEAL_STATUS_LABELS, type PlannedMeal, WEEKDA
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  AdviceLine,
-  Badge,
-  Banner,
-  Card,
-  GroupLabel,
-  HeroCard,
-  IconTile,
-  Row,
-  Text,
-  ValueColumns,
-} from '@/components/ui';
-import { formatCount, formatInteger } from '@/format';
+import { MacroColumns } from '@/components/meals/MacroColumns';
+import { AdviceLine, Badge, Banner, Card, GroupLabel, HeroCard, IconTile, Row, Text } from '@/components/ui';
+import { formatCount } from '@/format';
 import { useProfile } from '@/store/hooks';
 import { SPACING } from '@/theme';
 
@@ -38,14 +28,7 @@ export function RecipeDetail({ meal }: { meal: PlannedMeal }): ReactElement {
       <RecipeHeader meal={meal} />
 
       <GroupLabel text={sides.length > 0 ? 'Your serving, with sides' : 'Your serving'} />
-      <ValueColumns
-        columns={[
-          { label: 'kcal', value: formatInteger(totals.kcal) },
-          { label: 'Protein', value: `${formatInteger(totals.proteinG)} g` },
-          { label: 'Carbs', value: `${formatInteger(totals.carbsG)} g` },
-          { label: 'Fat', value: `${formatInteger(totals.fatG)} g` },
-        ]}
-      />
+      <MacroColumns macros={totals} />
 
       <GroupLabel text={`Ingredients · makes ${formatCount(recipe.servings, 'serving')}`} />
       <Card>

@@ -18,7 +18,9 @@ describe('recipe data', () => {
   });
 
   it('links every ingredient to a food', () => {
-    expect(ingredientKeys.filter((key) => !foodTable.findFood(getIngredient(key).foodId))).toEqual([]);
+    // The app logs a planned meal from its cached catalog, which holds only the everyday foods.
+    const everydayFoodIds = new Set(foodTable.everydayFoods.map((food) => food.id));
+    expect(ingredientKeys.filter((key) => !everydayFoodIds.has(getIngredient(key).foodId))).toEqual([]);
   });
 
   it('carries the diet tags of the linked food, unless the shopping item names a label to check', () => {
