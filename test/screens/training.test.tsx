@@ -2,7 +2,10 @@ import { expect, jest, test } from '@jest/globals';
 import { BODY_REGION_LABELS } from '@hoopfed/core';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { completeDrill } from '@/store/actions/training';
+
 import { TEST_START_TIME } from '../support/fakes';
+import { launchApp } from '../support/launchApp';
 import { buildPlan, findSwappableDrill, NEXT_MONDAY_NOON } from '../support/training';
 import { createSignedInPhone, renderApp } from './support/renderApp';
 
@@ -41,6 +44,18 @@ test('an entitlement on the phone starts Pro on launch', async () => {
   await phone.services.billing.purchase('pro.monthly');
   renderApp(phone, '/train');
   expect(await screen.findByRole('button', { name: 'Set up my week' })).toBeOnTheScreen();
+});
+
+test('subscribing resends a write that was rejected without Pro', async () => {
+  const { backend, player, phone, plan } = await createPhoneWithPlan();
+  const { store } = await launchApp(phone);
+  await backend.setProfileFields(player.profile.id, { proUntil: null });
+  await completeDrill(store, plan.drills[0].id);
+  await store.sync();
+
+  renderApp(phone, '/paywall');
+  await pressButton('Subscribe · $9.99 a month');
+  await waitFor(async () => expect((await player.pullAll()).profile.xp).toBe(15));
 });
 
 test('a lapsed player can read a drill but not complete it', async () => {

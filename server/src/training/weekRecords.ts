@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import {
   addLocalDays,
   assertPro,
-  createFieldError,
   DAYS_PER_WEEK,
   DEFAULT_HAS_HOOP,
   type Drill,
@@ -24,6 +23,7 @@ import {
 } from '@hoopfed/core';
 import { differenceBy, differenceWith, isEqual, omit, orderBy, sortBy } from 'es-toolkit';
 
+import { resolveWeekStart } from '../mealPlans/planRecords';
 import {
   listDrillSwaps,
   moveSession,
@@ -73,11 +73,8 @@ export function buildWeekRequest(
   const { profile } = history;
   assertPro(profile);
   const today = getLocalDate(history.now, profile.timeZone);
-  const currentWeekStart = getWeekStart(today);
-  const { weekStart = currentWeekStart, hasHoop = DEFAULT_HAS_HOOP[input.location] } = input;
-  if (weekStart !== currentWeekStart && weekStart !== addLocalDays(currentWeekStart, DAYS_PER_WEEK)) {
-    throw createFieldError('weekStart', 'You can only plan this week or next week, starting on its Monday.');
-  }
+  const weekStart = resolveWeekStart(input.weekStart, profile, history.now);
+  const hasHoop = input.hasHoop ?? DEFAULT_HAS_HOOP[input.location];
   return {
     seed,
     position: profile.position,
@@ -87,7 +84,7 @@ export function buildWeekRequest(
     trainingDays: profile.trainingDays,
     setup: trainingSetupSchema.parse({ ...input, hasHoop }),
     weekStart,
-    firstDayIndex: weekStart === currentWeekStart ? getDayIndex(today) : 0,
+    firstDayIndex: weekStart === getWeekStart(today) ? getDayIndex(today) : 0,
     events: sortBy(history.scheduleEvents, ['startsAt', 'id']),
     currentWeek: findStoredWeek(history, weekStart),
     previousWeek: findStoredWeek(history, addLocalDays(weekStart, -DAYS_PER_WEEK)),

@@ -26,5 +26,5 @@ export function useStoredValue<Value>(
     storage.writeValues({ [key]: value }).catch(showErrorToast);
   }
 
-  return [useQuery({ queryKey, queryFn: readValue, staleTime: Infinity }).data, setValue];
+  return [useQuery({ queryKey, queryFn: readValue, staleTime: Infinity, gcTime: Infinity }).data, setValue];
 }
