@@ -9,6 +9,7 @@ import type { Services } from '../src/services/services';
 import { getDevApiUrl } from './client/apiUrl';
 import { createBrowserServices } from './client/browserServices';
 import { createFakeBilling } from './client/fakeBilling';
+import { suppressSvgPropWarnings } from './client/svgPropWarnings';
 
 async function createPlatformServices(apiUrl: string): Promise<Omit<Services, 'billing'>> {
   if (Platform.OS === 'web') return createBrowserServices(apiUrl);
@@ -25,4 +26,5 @@ async function loadApp(): Promise<{ default: ComponentType }> {
 
 const App = lazy(loadApp);
 
+if (Platform.OS === 'web') suppressSvgPropWarnings();
 registerRootComponent(() => createElement(App));
