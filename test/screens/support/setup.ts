@@ -1,5 +1,8 @@
+import timers from 'node:timers';
+
 import { jest } from '@jest/globals';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -9,3 +12,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 configure({ asyncUtilTimeout: 30_000 });
+notifyManager.setNotifyFunction((notifyObservers) => act(notifyObservers));
+
+// react-query schedules cache eviction minutes ahead, and a referenced timer would keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
+  clearTimeout: timers.clearTimeout,
+  setInterval: (callback, delayMs) => timers.setInterval(callback, delayMs).unref(),
+  clearInterval: timers.clearInterval,
+});
