@@ -30,7 +30,7 @@ export default function SignInRoute(): ReactElement {
       title="Sign in"
       icon="basketball"
       heading="Welcome back"
-      message="Your meals, games and plans come with you."
+      message="Pick up right where you left off."
       submitTitle="Sign in"
       form={form}
       banner={<ExpiredSessionBanner />}

@@ -31,7 +31,7 @@ export function NewPasswordScreen({ email, challengeToken, onResend, onBack }: C
       submitTitle="Save and sign in"
       form={form}
       onBack={onBack}
-      secondaryActions={<ResendCodeButton onResend={onResend} />}
+      secondaryActions={<ResendCodeButton onResend={onResend} onSent={() => form.resetField('code')} />}
     >
       <CodeField control={form.control} name="code" onComplete={() => form.setFocus('password')} />
       <PasswordField

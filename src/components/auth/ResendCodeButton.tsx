@@ -5,7 +5,7 @@ import { Button, showErrorToast, showToast, Text } from '@/components/ui';
 /** Gives a resent message time to arrive, because an address gets only a few codes an hour. */
 const COOLDOWN_MS = 30_000;
 
-export function ResendCodeButton({ onResend }: { onResend(): Promise<void> }): ReactElement {
+export function ResendCodeButton({ onResend, onSent }: { onResend(): Promise<void>; onSent(): void }): ReactElement {
   const [status, setStatus] = useState<'idle' | 'sending' | 'sent'>('idle');
 
   useEffect(() => {
@@ -18,6 +18,7 @@ export function ResendCodeButton({ onResend }: { onResend(): Promise<void> }): R
     setStatus('sending');
     try {
       await onResend();
+      onSent();
       setStatus('sent');
       showToast('Sent. Use the code in the newest email.');
     } catch (error) {

@@ -35,7 +35,7 @@ export function SignUpCodeScreen({ email, challengeToken, onResend, onBack }: Co
       submitTitle="Confirm"
       form={form}
       onBack={onBack}
-      secondaryActions={<ResendCodeButton onResend={onResend} />}
+      secondaryActions={<ResendCodeButton onResend={onResend} onSent={() => form.resetField('code')} />}
     >
       <CodeField control={form.control} name="code" onComplete={form.submitForm} />
     </AuthFormScreen>

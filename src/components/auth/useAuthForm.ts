@@ -17,8 +17,8 @@ export function useAuthForm<Values extends FieldValues>(
   schema: z.ZodType<Values, Values>,
   defaultValues: DefaultValues<Values>,
   onSubmit: (values: Values) => Promise<void>,
-): FormSubmission & Pick<UseFormReturn<Values>, 'control' | 'getValues' | 'setFocus'> {
-  const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm<Values>({
+): FormSubmission & Pick<UseFormReturn<Values>, 'control' | 'getValues' | 'resetField' | 'setFocus'> {
+  const { control, formState, getValues, handleSubmit, resetField, setError, setFocus } = useForm<Values>({
     resolver: zodResolver(schema),
     defaultValues,
   });
@@ -33,6 +33,7 @@ export function useAuthForm<Values extends FieldValues>(
   return {
     control,
     getValues,
+    resetField,
     setFocus,
     isSubmitting: formState.isSubmitting,
     errorMessage: formState.errors.root?.message,

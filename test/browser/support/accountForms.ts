@@ -1,0 +1,9 @@
+export const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+export const fillTextbox = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
+
+export async function fillBodyStep(page) {
+  await page.getByLabel('Birth date').fill('2005-04-12');
+  await fillTextbox(page, 'Height (ft)', '6');
+  await fillTextbox(page, 'Inches', '9');
+  await fillTextbox(page, 'Weight (lb)', '225');
+}
