@@ -25,6 +25,8 @@ export async function captureScreen(page, name) {
   await page.waitForTimeout(ENTRY_ANIMATION_MS);
   for (const { suffix, viewport, colorScheme, isAudited } of VARIANTS) {
     await page.setViewportSize(viewport);
+    // The app can miss a color scheme change that arrives in the same frame as a resize.
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({ path: `screenshots/${name}-${suffix}.png` });
