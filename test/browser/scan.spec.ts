@@ -2,6 +2,7 @@ import { join } from 'node:path';
 
 import { DomainError, UNREADABLE_PLATE_MESSAGE } from '@hoopfed/core';
 import sharp from 'sharp';
+import { require as requireWithTsx } from 'tsx/cjs/api';
 
 import { createPlayer, getPlatePhoto } from '../support/player';
 import { expect } from './support/fixtures';
@@ -193,6 +194,15 @@ test('“That’s not it” replaces the whole plate from search', async ({ app,
   await expect.poll(() => getStoredItems(player)).toEqual([['steak-burrito', 460]]);
 });
 
+test('a snack that is replaced by a full dish can be switched to lunch', async ({ app, page, backend }) => {
+  backend.plateReader.readPlate = async () => ({ items: [{ foodId: 'banana', grams: 120 }] });
+  await openScoredMeal({ app, backend });
+  await getButton(page, 'That’s not it').click();
+  await getButton(page, /^Chicken burrito,/).click();
+  await getButton(page, 'Switch').click();
+  await expect(page.getByRole('radio', { name: 'Lunch' })).toBeChecked();
+});
+
 test('undo restores the plate', async ({ app, page, backend }) => {
   await openScoredMeal({ app, backend });
   await getButton(page, 'Double, whole plate').click();
@@ -215,8 +225,9 @@ test('a recent meal is logged again in three taps from Home', async ({ app, page
 if (PLATES_DIR) {
   test.describe('with the built-in reader', () => {
     let reader;
-    test.beforeAll(async ({ backend }) => {
-      const { createBuiltInReader } = await import('../../server/src/reader/builtInReader');
+    test.beforeAll(({ backend }) => {
+      // Playwright's loader refuses the reader's JSON import.
+      const { createBuiltInReader } = requireWithTsx('../../server/src/reader/builtInReader.ts', import.meta.url);
       reader = createBuiltInReader({ foods: backend.dependencies.foods, workerCount: 1 });
     });
     test.beforeEach(({ backend }) => {

@@ -42,6 +42,7 @@ export function AmountForm({ item, onFocus, onSubmit }: AmountFormProps): ReactE
         name="amountText"
         label={`Amount in ${selectedPortion.unitPlural}`}
         inputMode="decimal"
+        returnKeyType="done"
         maxLength={7}
         selectTextOnFocus
         onFocus={onFocus}

@@ -7,7 +7,7 @@ import {
   stepPortion,
 } from '@hoopfed/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Chip, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { useProfile } from '@/store/hooks';
@@ -68,41 +68,42 @@ function ConfirmationPrompt({ item, index, onEdit, onOpen }: ItemRowProps): Reac
   const inlineName = formatInlineFoodName(item.name);
   const alternatives = useFoodCatalog()?.listFoods(item.alternativeFoodIds) ?? [];
   return (
-    <View style={styles.prompt}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.prompt}
+      contentContainerStyle={styles.answers}
+    >
       <Text variant="captionStrong" color="fair">
-        Is this {inlineName}?
+        Right food?
       </Text>
-      <View style={styles.answers}>
+      <Chip
+        title="Yes"
+        label={`Yes, it’s ${inlineName}`}
+        icon="check"
+        onPress={() => onEdit({ type: 'confirm', index })}
+      />
+      {alternatives.slice(0, INLINE_ALTERNATIVE_COUNT).map((food) => (
         <Chip
-          title="Yes"
-          label={`Yes, it’s ${inlineName}`}
-          icon="check"
-          onPress={() => onEdit({ type: 'confirm', index })}
+          key={food.id}
+          title={food.name}
+          label={`No, it’s ${formatInlineFoodName(food.name)}`}
+          onPress={() => onEdit({ type: 'replace', index, item: replaceItemFood(item, food) })}
         />
-        {alternatives.slice(0, INLINE_ALTERNATIVE_COUNT).map((food) => (
-          <Chip
-            key={food.id}
-            title={food.name}
-            label={`No, it’s ${formatInlineFoodName(food.name)}`}
-            onPress={() => onEdit({ type: 'replace', index, item: replaceItemFood(item, food) })}
-          />
-        ))}
-        <Chip title="Other" label={`Other than ${inlineName}`} onPress={onOpen} />
-      </View>
-    </View>
+      ))}
+      <Chip title="Other" label={`Other than ${inlineName}`} onPress={onOpen} />
+    </ScrollView>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  container: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.gap, gap: SPACING.gap },
+  container: { paddingHorizontal: SPACING.gutter, paddingVertical: 4, gap: 4 },
   identity: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   name: { flexShrink: 1 },
   prompt: {
-    padding: 10,
-    gap: SPACING.gap,
     marginBottom: 4,
     borderRadius: RADIUS.card,
     backgroundColor: colors.fairTint,
   },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  answers: { alignItems: 'center', gap: 6, paddingHorizontal: 10, paddingVertical: 4 },
 }));

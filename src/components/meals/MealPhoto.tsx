@@ -14,7 +14,7 @@ import { useMealPhotoSource } from './useMealPhotoSource';
 
 const CAMERA_ASPECT_RATIO = 3 / 4;
 /** The photo's height as a fraction of the window's. */
-const HEIGHT_FRACTIONS = { reveal: 0.6, pending: 0.45, failed: 0.4, scored: 0.29 };
+const HEIGHT_FRACTIONS = { reveal: 0.6, pending: 0.45, failed: 0.4, scored: 0.2 };
 
 interface MealPhotoProps {
   meal: Meal;

@@ -1,10 +1,9 @@
 import { getScoreBand, type ScoredMeal, scoreMeal } from '@hoopfed/core';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AdviceLine, HeroCard, Icon, Row, Text, Touchable } from '@/components/ui';
-import { SPACING, TOUCH_TARGET_SIZE } from '@/theme';
+import { AdviceLine, HeroCard, Row, Text } from '@/components/ui';
 
+import { InlineAction } from './InlineAction';
 import { ScoreBreakdown } from './ScoreBreakdown';
 import { ScoreExplanationSheet } from './ScoreExplanationSheet';
 
@@ -14,16 +13,11 @@ export function MealScoreCard({ meal }: { meal: ScoredMeal }): ReactElement {
   const band = getScoreBand(meal.fuelScore);
   return (
     <HeroCard stripeColor={band.tone}>
-      <Row isSpread style={styles.titleRow}>
+      <Row isSpread>
         <Text role="heading" aria-level={2} variant="heading" color={band.tone}>
           {band.label}
         </Text>
-        <Touchable onPress={() => setIsExplanationOpen(true)} style={styles.explanationButton}>
-          <Text variant="captionStrong" color="brand">
-            Why this score
-          </Text>
-          <Icon name="chevron-right" color="brand" size={18} />
-        </Touchable>
+        <InlineAction title="Why this score" icon="chevron-right" onPress={() => setIsExplanationOpen(true)} />
       </Row>
       <ScoreBreakdown score={{ fuelScore: meal.fuelScore, parts }} />
       <AdviceLine text={meal.tip} />
@@ -31,8 +25,3 @@ export function MealScoreCard({ meal }: { meal: ScoredMeal }): ReactElement {
     </HeroCard>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: { marginVertical: -SPACING.gap },
-  explanationButton: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
-});

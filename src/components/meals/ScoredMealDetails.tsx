@@ -1,13 +1,13 @@
-import { formatMealTitle, type ScoredMeal, sumNutrients, XP_POINTS } from '@hoopfed/core';
+import { formatMealTitle, MEAL_SLOT_LABELS, type ScoredMeal, sumNutrients } from '@hoopfed/core';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { Badge, Button, GroupLabel, ListGroup, Row, Text } from '@/components/ui';
-import { useRecord } from '@/store/hooks';
+import { Banner, Button, GroupLabel, ListGroup, Text } from '@/components/ui';
 import { SPACING } from '@/theme';
 
 import { FoodPickerSheet } from '../foods/FoodPickerSheet';
+import { InlineAction } from './InlineAction';
 import { ItemRow } from './ItemRow';
 import { MacroColumns } from './MacroColumns';
 import { MealScoreCard } from './MealScoreCard';
@@ -23,28 +23,32 @@ interface ScoredMealDetailsProps {
 
 export function ScoredMealDetails({ meal, editor, onSelectItem }: ScoredMealDetailsProps): ReactElement {
   const [pickerMode, setPickerMode] = useState<'addItem' | 'replaceAll' | null>(null);
-  const hasXpAward = useRecord('xpEvents', meal.id) !== undefined;
+  const { suggestedSlot } = editor;
+  const hasPhoto = meal.photoKey !== null;
   return (
     <Animated.View entering={FadeInDown.duration(300)} style={styles.details}>
-      <Row style={styles.titleRow}>
+      {!hasPhoto && (
         <Text variant="heading" numberOfLines={2} style={styles.title}>
           {formatMealTitle(meal)}
         </Text>
-        {meal.photoKey !== null && (
-          <Button
-            title="That’s not it"
-            icon="swap-horizontal"
-            variant="text"
-            onPress={() => setPickerMode('replaceAll')}
-            style={styles.replaceButton}
-          />
-        )}
-      </Row>
+      )}
+      {suggestedSlot && (
+        <Banner
+          tone="brand"
+          icon="silverware-fork-knife"
+          message={`This plate fits better under ${MEAL_SLOT_LABELS[suggestedSlot]}.`}
+          action={{ title: 'Switch', onPress: () => editor.applyChange({ slot: suggestedSlot }) }}
+        />
+      )}
       <MealScoreCard meal={meal} />
       <MacroColumns macros={sumNutrients(meal.items)} />
       <GroupLabel
-        text="On the plate · estimated"
-        trailing={hasXpAward && <Badge text={`+${XP_POINTS.meal} XP`} tone="good" />}
+        text={hasPhoto ? 'On the plate · estimated' : 'On the plate'}
+        trailing={
+          hasPhoto && (
+            <InlineAction title="That’s not it" icon="swap-horizontal" onPress={() => setPickerMode('replaceAll')} />
+          )
+        }
       />
       <ListGroup>
         {meal.items.map((item, index) => (
@@ -74,8 +78,6 @@ export function ScoredMealDetails({ meal, editor, onSelectItem }: ScoredMealDeta
 
 const styles = StyleSheet.create({
   details: { gap: SPACING.gap },
-  titleRow: { paddingLeft: 4, marginTop: -4 },
-  title: { flex: 1 },
-  replaceButton: { maxWidth: '50%', paddingHorizontal: 4 },
+  title: { paddingHorizontal: 4 },
   addButton: { minHeight: 52 },
 });

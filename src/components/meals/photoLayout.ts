@@ -18,15 +18,11 @@ interface Label {
   size: Size;
 }
 
-/** The distance kept between an anchor and the edge of the crop. */
-const ANCHOR_MARGIN = 36;
 const LABEL_MARGIN = 6;
 const LABEL_GAP = 1;
 
-function getSpan(fractions: number[]): { center: number; length: number } {
-  if (fractions.length === 0) return { center: 0.5, length: 0 };
-  const [start, end] = [Math.min(...fractions), Math.max(...fractions)];
-  return { center: (start + end) / 2, length: end - start };
+function getMidpoint(fractions: number[]): number {
+  return fractions.length === 0 ? 0.5 : (Math.min(...fractions) + Math.max(...fractions)) / 2;
 }
 
 function getCropOffset(frameLength: number, photoLength: number, centerFraction: number): number {
@@ -35,7 +31,7 @@ function getCropOffset(frameLength: number, photoLength: number, centerFraction:
 
 /**
  * Scales a photo to cover `minFrame` and centers the crop on `positions`, which are fractions of the photo. The frame
- * grows to `preferredHeight`, and further when the positions need it, but never beyond the photo.
+ * grows to `preferredHeight`, but never beyond the photo.
  */
 export function getPhotoCrop(
   aspectRatio: number,
@@ -45,15 +41,14 @@ export function getPhotoCrop(
 ): { frame: Size; photo: Rect } {
   const height = Math.max(minFrame.width / aspectRatio, minFrame.height);
   const width = height * aspectRatio;
-  const horizontalSpan = getSpan(positions.map((position) => position.x));
-  const verticalSpan = getSpan(positions.map((position) => position.y));
-  const requiredHeight = verticalSpan.length * height + 2 * ANCHOR_MARGIN;
+  const centerX = getMidpoint(positions.map((position) => position.x));
+  const centerY = getMidpoint(positions.map((position) => position.y));
   const frame = {
     width: minFrame.width,
-    height: clamp(Math.max(requiredHeight, preferredHeight), minFrame.height, height),
+    height: clamp(preferredHeight, minFrame.height, height),
   };
-  const x = getCropOffset(frame.width, width, horizontalSpan.center);
-  const y = getCropOffset(frame.height, height, verticalSpan.center);
+  const x = getCropOffset(frame.width, width, centerX);
+  const y = getCropOffset(frame.height, height, centerY);
   return { frame, photo: { x, y, width, height } };
 }
 
