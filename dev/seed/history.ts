@@ -25,8 +25,8 @@ import { createSeedClient, type SeedClient } from './seedClient';
 const PHOTO_INTERVAL_DAYS = 3;
 const WATER_PER_MEAL_ML = 750;
 const PRO_DURATION_DAYS = 365;
-const TRAINING_SETUP = { days: 3, sessionMin: 60, location: 'court', focus: 'shooting' };
-const MEAL_PLAN_SETUP = { stores: ['Aldi'], budget: 110, currency: 'USD', cookEffort: 'some', likes: ['pasta'] };
+export const TRAINING_SETUP = { days: 3, sessionMin: 60, location: 'court', focus: 'shooting' };
+export const MEAL_PLAN_SETUP = { stores: ['Aldi'], budget: 110, currency: 'USD', cookEffort: 'some', likes: ['pasta'] };
 
 export const SAMPLE_PROFILE: ProfileInput = {
   position: 'PG',

@@ -3,7 +3,11 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
+import { omitBy } from 'es-toolkit';
+
 const PRODUCTION_ENTRY_URL = new URL('../../server/src/main.ts', import.meta.url);
+/** These variables are not inherited, so that the child calls no outside host and always logs its address. */
+const EXCLUDED_VARIABLE_PATTERN = /^(APPLE_|MODEL_SERVER_|LOG_LEVEL$)/;
 
 export interface ServerProcess {
   url: string;
@@ -18,8 +22,9 @@ export async function startServerProcess(
   variables: Record<string, string>,
   entryUrl = PRODUCTION_ENTRY_URL,
 ): Promise<ServerProcess> {
+  const inheritedVariables = omitBy(process.env, (_value, name) => EXCLUDED_VARIABLE_PATTERN.test(String(name)));
   const child = spawn(process.execPath, ['--import', 'tsx', fileURLToPath(entryUrl)], {
-    env: { ...process.env, HOST: '127.0.0.1', PORT: '0', MAIL_FROM: 'codes@hoopfed.test', ...variables },
+    env: { ...inheritedVariables, HOST: '127.0.0.1', PORT: '0', MAIL_FROM: 'codes@hoopfed.test', ...variables },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const closed = once(child, 'close');

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { beforeAll, expect, test, vi } from 'vitest';
 
-import { seedLeaderboard } from '../../dev/bench/leaderboard';
+import { seedLeaderboard } from '../../dev/seed/leaderboard';
 import { generateHandle } from '../../server/src/rank/handles';
 import { createPlayer } from '../support/player';
 import { setUpBackend } from '../support/suites';

@@ -1,6 +1,6 @@
 import { addLocalDays, TIERS } from '@hoopfed/core';
 
-import { seedLeaderboard } from '../../dev/bench/leaderboard';
+import { seedLeaderboard } from '../../dev/seed/leaderboard';
 import { fillBoxScore } from '../browser/support/boxScore';
 import { expect, test } from '../browser/support/fixtures';
 import { logGame } from '../support/games';
