@@ -40,6 +40,11 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.config.{js,cjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // Metro warns about require cycles at run time, and barrel files are where they arise.
+  {
+    files: ['core/src/*/index.ts', 'src/components/ui/index.ts'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
   restrictImports(['index.ts'], [DEV_IMPORTS, SERVER_IMPORTS]),
   restrictImports(['app/**'], [DEV_IMPORTS, SERVER_IMPORTS, DEVICE_IMPORTS]),
   restrictImports(['src/**'], [DEV_IMPORTS, SERVER_IMPORTS, DEVICE_IMPORTS, ROUTE_IMPORTS]),

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 
-import { MEAL_SLOT_LABELS, type MealSlot } from '../meals';
+import { MEAL_SLOT_LABELS, type MealSlot } from '../meals/schema';
 import { DAY_LOAD_LABELS, type MealContext } from '../schedule';
 import { assessMeal } from './mealAssessment';
 import type { MealIntake } from './mealIntake';
@@ -77,12 +77,15 @@ function describeSituation(slot: MealSlot, context: MealContext): string {
   }
 }
 
+/** Portions are estimates, so a shortfall of a few grams is not reported. */
+const MET_TARGET_FRACTION = 0.95;
+
 function buildTargetRow(nutrient: TargetNutrient, intakeG: number, targetG: number): ScoreRow {
   const label = NUTRIENT_LABELS[nutrient];
   const benefit = NUTRIENT_BENEFITS[nutrient];
   const grams = Math.round(intakeG);
   const referenceGrams = Math.round(targetG);
-  const isMet = grams >= referenceGrams;
+  const isMet = grams >= referenceGrams * MET_TARGET_FRACTION;
   const sentence = isMet ? `Enough to ${benefit}.` : `Adding ${referenceGrams - grams} g would ${benefit}.`;
   return { label, grams, kind: 'target', referenceGrams, isMet, sentence };
 }
@@ -93,7 +96,7 @@ function buildCeilingRow(nutrient: CeilingNutrient, intakeG: number, ceilingG: n
   const referenceGrams = Math.round(ceilingG);
   const isMet = grams <= referenceGrams;
   const sentence = isMet
-    ? 'Easy on your stomach for the game.'
+    ? `Light on ${label.toLowerCase()}, so it’s easy on your stomach.`
     : `${label} digests slowly, so this much sits better after the game.`;
   return { label, grams, kind: 'ceiling', referenceGrams, isMet, sentence };
 }

@@ -1,7 +1,7 @@
 import { clamp, sumBy } from 'es-toolkit';
 
 import type { FoodCategory } from '../foods';
-import { sumNutrients } from '../meals';
+import { sumNutrients } from '../meals/items';
 import { KCAL_PER_GRAM, type MealContext } from '../schedule';
 import { createRampDown, evaluateCurve } from './curve';
 import type { ScoredFood } from './scoreInput';

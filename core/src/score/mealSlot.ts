@@ -1,5 +1,6 @@
 import type { FoodCategory } from '../foods';
-import { type MealSlot, sumNutrients } from '../meals';
+import { sumNutrients } from '../meals/items';
+import type { MealSlot } from '../meals/schema';
 import type { MealContext } from '../schedule';
 import type { ScoredFood } from './scoreInput';
 
