@@ -27,12 +27,12 @@ const CATEGORY_ICONS: Record<FoodCategory, { name: IconName; tone: Tone }> = {
 
 /** The first pattern that matches a food's name overrides its category's icon. */
 const NAME_ICONS: { pattern: RegExp; name: IconName }[] = [
-  { pattern: /sauce$|dressing$|broth$/i, name: 'soy-sauce' },
+  { pattern: /^(?!.* with ).*(sauce|dressing|broth)$/i, name: 'soy-sauce' },
   { pattern: /pizza/i, name: 'pizza' },
   { pattern: /burger/i, name: 'hamburger' },
   { pattern: /bowl|stir-fry|oatmeal$|cereal/i, name: 'bowl-mix' },
   { pattern: /burrito|taco|quesadilla/i, name: 'taco' },
-  { pattern: /sandwich$|bread$|toast$/i, name: 'bread-slice' },
+  { pattern: /sandwich$|bread$|toast$|bagel/i, name: 'bread-slice' },
   { pattern: /curry$|soup|stew/i, name: 'pot-steam' },
   { pattern: /noodle|ramen|spaghetti|pasta/i, name: 'noodles' },
   { pattern: /\brice$/i, name: 'rice' },
