@@ -8,6 +8,7 @@ import {
   getInstant,
   listWeekDates,
   mealPlanSetupSchema,
+  PREVIOUS_SUNDAY_INDEX,
 } from '@hoopfed/core';
 import { z } from 'zod';
 
@@ -72,6 +73,7 @@ export function parseMealWeekRequest(input: unknown): MealWeekRequest {
     days: listWeekDates(WEEK_START).map((date, dayIndex) =>
       getDayContext({ date, athlete, events, hasDrills: drillDays.includes(dayIndex) }),
     ),
+    shoppingDay: PREVIOUS_SUNDAY_INDEX,
     timeZone: TIME_ZONE,
     foodTable: loadFoodTable(),
     seed,

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
 import { createPlayerWithMealPlan, postMealPlan } from '../support/mealPlans';
 import { createPlayer } from '../support/player';
@@ -32,6 +32,14 @@ describeContract('building a meal plan', (backend) => {
     const state = await player.pullAll();
     expect(state.mealPlans).toEqual([expectedPlan]);
     expect(new Set(state.shoppingItems)).toEqual(new Set(shopping));
+  });
+
+  test.each([
+    ['2027-01-11', 2],
+    ['2027-01-18', 0],
+  ])('built on Wednesday, January 13, the week of %s starts on day %d', async (weekStart, expectedDay) => {
+    const { plan } = await createPlayerWithMealPlan(backend, { weekStart });
+    expect(plan.meals[0].day).toBe(expectedDay);
   });
 
   test('next week is stored beside this week', async () => {
@@ -68,6 +76,31 @@ describeContract('building a meal plan', (backend) => {
   });
 });
 
+describeContract('rebuilding Wednesday’s meal plan on Friday', (backend) => {
+  const listEarlierMeals = (plan) => plan.meals.filter((meal) => meal.day < 4);
+  let player, plan, rebuiltPlan;
+
+  beforeEach(async () => {
+    ({ player, plan } = await createPlayerWithMealPlan(backend));
+    for (const item of plan.shopping) await checkItem(player, item);
+    backend.clock.setTime('2027-01-15T08:00:00-05:00');
+    rebuiltPlan = (await postMealPlan(player, { dietary: ['vegan'] })).body;
+  });
+
+  test('the earlier meals are unchanged', () => {
+    expect(listEarlierMeals(rebuiltPlan)).toEqual(listEarlierMeals(plan));
+  });
+
+  test('the earlier meals survive a later swap', async () => {
+    const { swappedPlan } = await swapForFirstOption(player, plan);
+    expect(listEarlierMeals(swappedPlan)).toEqual(listEarlierMeals(plan));
+  });
+
+  test('the groceries are unchecked', () => {
+    expect(rebuiltPlan.shopping.filter((item) => item.checked && !item.isPantry)).toEqual([]);
+  });
+});
+
 describeContract('editing a meal plan', (backend) => {
   test('a swap stores the chosen recipe', async () => {
     const { player, plan } = await createPlayerWithMealPlan(backend);
@@ -86,16 +119,15 @@ describeContract('editing a meal plan', (backend) => {
   test.each([
     ['a swap', async (player, plan) => (await swapForFirstOption(player, plan)).swappedPlan],
     ['a rebuild', async (player) => (await postMealPlan(player)).body],
-  ])('item ids and checked values survive %s', async (_title, changePlan) => {
+  ])('a checked item stays checked after %s unless its amount rose', async (_title, changePlan) => {
     const { player, plan } = await createPlayerWithMealPlan(backend);
     for (const item of plan.shopping) await checkItem(player, item);
-    const idsByKey = new Map(plan.shopping.map((item) => [item.ingredientKey, item.id]));
+    const packCountsById = new Map(plan.shopping.map((item) => [item.id, item.purchase.packCount]));
 
     const { shopping } = await changePlan(player, plan);
-    const expectedItems = shopping.map(({ ingredientKey }) =>
-      idsByKey.has(ingredientKey) ? { id: idsByKey.get(ingredientKey), checked: true } : { checked: false },
-    );
-    expect(shopping).toMatchObject(expectedItems);
+    const expectedItems = shopping.filter((item) => item.purchase.packCount <= (packCountsById.get(item.id) ?? 0));
+    expect(expectedItems).not.toEqual([]);
+    expect(shopping.filter((item) => item.checked)).toEqual(expectedItems);
   });
 
   test('a team meal reduces the required amounts', async () => {

@@ -18,8 +18,9 @@ import {
 import { getPlayer, parseBody } from './requests';
 
 function savePlan(player, result) {
+  const storedPlan = player.listRecords('mealPlans').find((plan) => plan.id === result.plan.id);
   const storedItems = player.listRecords('shoppingItems').filter((item) => item.planId === result.plan.id);
-  const { items, changedItems, deletedItemIds } = mergeShoppingItems(result, storedItems, randomUUID);
+  const { items, changedItems, deletedItemIds } = mergeShoppingItems(result, storedPlan, storedItems, randomUUID);
   player.saveRecords('mealPlans', [result.plan]);
   player.deleteRecords('shoppingItems', deletedItemIds);
   player.saveRecords('shoppingItems', changedItems);
@@ -37,10 +38,13 @@ export function addMealPlanRoutes(app, state) {
     const player = getPlayer(state, context);
     const { weekStart: requestedWeekStart, ...setup } = await parseBody(context, mealPlanInputSchema);
     const weekStart = resolveWeekStart(requestedWeekStart, player.profile, state.clock.getNow());
+    const storedPlan = player.listRecords('mealPlans').find((plan) => plan.weekStart === weekStart);
     const result = buildPlayerWeek({
       history: player.getHistory(),
-      planId: player.listRecords('mealPlans').find((plan) => plan.weekStart === weekStart)?.id ?? randomUUID(),
+      planId: storedPlan?.id ?? randomUUID(),
+      storedPlan,
       weekStart,
+      now: state.clock.getNow(),
       setup,
       foodTable: state.foods,
       seed: player.revision,

@@ -1,10 +1,18 @@
 import { expect, test } from '../browser/support/fixtures';
+import { TEST_START_TIME } from '../support/fakes';
 import { createPlayerWithMealPlan, postMealPlan } from '../support/mealPlans';
 import { createPlayer } from '../support/player';
 import { captureScreen } from './captureScreen';
 
 function getButton(page, name) {
   return page.getByRole('button', { name });
+}
+
+/** Builds the plan on the Sunday before the test week, so that it covers seven days. */
+async function postFullWeekPlan(backend, player, fields = {}) {
+  backend.clock.setTime('2027-01-10T12:00:00-05:00');
+  await postMealPlan(player, { ...fields, weekStart: '2027-01-11' });
+  backend.clock.setTime(TEST_START_TIME);
 }
 
 test('Fuel My Week for a free player', async ({ app, backend, page }) => {
@@ -33,7 +41,7 @@ test('a planned week', async ({ app, backend, page }) => {
   await player.addEvent({ type: 'practice', title: 'Practice', opponent: null, startsAt: '2027-01-12T17:00:00-05:00' });
   await player.addEvent({ startsAt: '2027-01-15T19:00:00-05:00' });
   await player.addEvent({ startsAt: '2027-01-16T14:00:00-05:00' });
-  await postMealPlan(player, { likes: ['pasta'] });
+  await postFullWeekPlan(backend, player, { likes: ['pasta'] });
   await app.openPath('/fuel', player);
   await expect(page.getByText('Up next')).toBeVisible();
   await captureScreen(page, 'fuel-week');
@@ -52,7 +60,7 @@ test('a planned week', async ({ app, backend, page }) => {
 
 test('the Shopping List and the Prep Guide', async ({ app, backend, page }) => {
   const player = await createPlayer(backend, { isPro: true, units: 'imperial' });
-  await postMealPlan(player);
+  await postFullWeekPlan(backend, player);
   await app.openPath('/fuel', player);
   await getButton(page, /^Shopping list/).click();
   for (const index of [0, 1, 3]) await page.getByRole('checkbox').nth(index).click();
@@ -63,7 +71,6 @@ test('the Shopping List and the Prep Guide', async ({ app, backend, page }) => {
 
   await getButton(page, 'Back').click();
   await getButton(page, /^Prep guide/).click();
-  await page.getByRole('radio', { name: 'Sunday' }).click();
   await captureScreen(page, 'fuel-prep');
 });
 

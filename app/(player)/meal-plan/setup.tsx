@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   buildMealPlanFormValues,
+  getDayIndex,
   getDefaultMealPlanSetup,
   getWeekStart,
   mealPlanFormSchema,
@@ -14,6 +15,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FuelPreview } from '@/components/mealPlans/FuelPreview';
+import { formatRemainingDays } from '@/components/mealPlans/mealDisplay';
 import { SetupFields } from '@/components/mealPlans/SetupFields';
 import { OfflineBanner } from '@/components/sync/SyncBanners';
 import { Banner, Button, Screen, StatusView } from '@/components/ui';
@@ -35,6 +37,7 @@ export default function MealPlanSetupRoute(): ReactElement {
   const existingPlan = plans.find((plan) => plan.weekStart === weekStart);
   const initialSetup = existingPlan ?? plans.at(-1) ?? getDefaultMealPlanSetup(getLocales()[0].regionCode);
   const title = weekStart === currentWeekStart ? 'Fuel this week' : 'Fuel next week';
+  const scopeMessage = describeScope(today > weekStart ? getDayIndex(today) : 0, existingPlan !== undefined);
 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(mealPlanFormSchema),
@@ -88,19 +91,20 @@ export default function MealPlanSetupRoute(): ReactElement {
         </>
       }
     >
-      {existingPlan && (
-        <Banner
-          tone="muted"
-          message="Rebuilding picks new meals for all seven days. Items you’ve checked off stay checked if you still need them."
-        />
-      )}
-      {!existingPlan && today > weekStart && (
-        <Banner
-          tone="muted"
-          message="A plan runs Monday to Sunday, so this week’s list also covers the days that have passed."
-        />
-      )}
+      {scopeMessage !== null && <Banner tone="muted" message={scopeMessage} />}
       <SetupFields control={control} />
     </Screen>
   );
+}
+
+function describeScope(firstDayIndex: number, isRebuild: boolean): string | null {
+  if (firstDayIndex === 0) {
+    return isRebuild
+      ? 'Rebuilding picks new meals for all seven days. Items you’ve checked off stay checked if you still need them.'
+      : null;
+  }
+  const dayNames = formatRemainingDays(firstDayIndex);
+  return isRebuild
+    ? `Rebuilding gives you new meals and a fresh list for ${dayNames}. Earlier days stay as they are.`
+    : `This plan covers ${dayNames}, on that share of your weekly budget.`;
 }

@@ -1,4 +1,5 @@
 export * from './amounts';
+export * from './budget';
 export * from './labels';
 export * from './plannedMeals';
 export * from './requests';

@@ -1,4 +1,4 @@
-import type { PlannedMealStatus, PrepSession } from './schema';
+import type { PlannedMealStatus } from './schema';
 import type { CookEffort, Currency } from './setup';
 
 export const COOK_EFFORT_LABELS: Record<CookEffort, string> = {
@@ -20,8 +20,6 @@ export const PLANNED_MEAL_STATUS_LABELS: Record<PlannedMealStatus, string> = {
   team_meal: 'Team meal',
   eaten_out: 'Eating out',
 };
-
-export const PREP_SESSION_LABELS: Record<PrepSession, string> = { sunday: 'Sunday', wednesday: 'Wednesday' };
 
 /** Shows two decimals unless `amount` is an integer: "84", "60.50". */
 export function formatMoneyAmount(amount: number): string {

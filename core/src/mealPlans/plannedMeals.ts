@@ -1,6 +1,6 @@
 import { addLocalDays, countDaysBetween, type LocalDate } from '../common';
 import { type DietaryNeed, findViolatedNeeds } from '../foods';
-import type { MealPlan, PlannedMeal } from './schema';
+import type { MealPlan, MealPlanDay, PlannedMeal } from './schema';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -23,4 +23,9 @@ export function listUpcomingMeals(plan: MealPlan, date: LocalDate, time: string)
   return plan.meals.filter(
     (meal) => meal.day * MINUTES_PER_DAY + meal.minuteOfDay + NEXT_MEAL_GRACE_MINUTES >= minuteOfWeek,
   );
+}
+
+/** Omits the days that had passed before the week's first build. */
+export function listDaysWithMeals({ days, meals }: MealPlan): MealPlanDay[] {
+  return days.filter((_, dayIndex) => meals.some((meal) => meal.day === dayIndex));
 }

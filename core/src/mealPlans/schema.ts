@@ -111,16 +111,17 @@ const mealPlanDaySchema = z.object({
 });
 export type MealPlanDay = z.infer<typeof mealPlanDaySchema>;
 
-/** `sunday` is the day before `weekStart`. */
-export const PREP_SESSIONS = ['sunday', 'wednesday'] as const;
-export type PrepSession = (typeof PREP_SESSIONS)[number];
+/** The day index of the Sunday before a plan's `weekStart`. */
+export const PREVIOUS_SUNDAY_INDEX = -1;
+const prepDaySchema = z.int().min(PREVIOUS_SUNDAY_INDEX).lt(DAYS_PER_WEEK);
 
 const prepStepSchema = z.object({
   id: z.string(),
   planId: idSchema,
-  /** Starts at 1 and runs through both sessions. */
+  /** Starts at 1 and runs through all sessions. */
   order: z.int(),
-  session: z.enum(PREP_SESSIONS),
+  /** The day index of the step's session. */
+  day: prepDaySchema,
   title: z.string(),
   text: z.string(),
   minutes: z.int(),
@@ -136,6 +137,11 @@ export const mealPlanSchema = mealPlanSetupSchema.extend({
   profileId: idSchema,
   weekStart: localDateSchema,
   weightKg: z.number(),
+  /**
+   * The index of the day on which the plan was built, or PREVIOUS_SUNDAY_INDEX if it was built before its week.
+   * Meals of earlier days come from a previous build and are read-only.
+   */
+  shoppingDay: prepDaySchema,
   days: z.array(mealPlanDaySchema).length(DAYS_PER_WEEK),
   /** Ordered by day, then time. */
   meals: z.array(plannedMealSchema),

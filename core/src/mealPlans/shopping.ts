@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, localDateSchema } from '../common';
-import { amountSchema, purchaseSchema } from './amounts';
+import { amountSchema, type Purchase, purchaseSchema } from './amounts';
 
 /** User-facing aisle names in display order. */
 export const AISLES = [
@@ -41,5 +41,11 @@ export const shoppingItemSchema = shoppingLineSchema.extend({
   profileId: idSchema,
   weekStart: localDateSchema,
   checked: z.boolean(),
+  /** The packs that the player had checked off before a change of the plan raised `purchase.packCount`. */
+  ownedPackCount: z.int(),
 });
 export type ShoppingItem = z.infer<typeof shoppingItemSchema>;
+
+export function getRemainingPurchase({ purchase, ownedPackCount }: ShoppingItem): Purchase {
+  return { ...purchase, packCount: purchase.packCount - ownedPackCount };
+}

@@ -1,6 +1,8 @@
 import {
   addLocalDays,
   assertPro,
+  countCoveredDays,
+  countDaysBetween,
   createFieldError,
   DAYS_PER_WEEK,
   getDayContext,
@@ -15,8 +17,10 @@ import {
   pickAthlete,
   type PlannedMealStatus,
   type PlayerHistory,
+  PREVIOUS_SUNDAY_INDEX,
   type Profile,
   type ShoppingItem,
+  type ShoppingLine,
 } from '@hoopfed/core';
 import { differenceBy, differenceWith, isEqual, union } from 'es-toolkit';
 
@@ -26,7 +30,10 @@ import { applyMealSwap, listMealSwaps, type MealPlanResult, planMealWeek, setMea
 interface WeekBuildRequest {
   history: PlayerHistory;
   planId: string;
+  /** The week's plan before a rebuild. */
+  storedPlan: MealPlan | undefined;
   weekStart: LocalDate;
+  now: Date;
   setup: MealPlanSetup;
   foodTable: FoodTable;
   seed: number;
@@ -46,6 +53,10 @@ interface ShoppingUpdate {
   deletedItemIds: string[];
 }
 
+type CheckedState = Pick<ShoppingItem, 'checked' | 'ownedPackCount'>;
+
+const UNCHECKED_STATE: CheckedState = { checked: false, ownedPackCount: 0 };
+
 /** Throws a `DomainError` unless `requestedWeekStart` is undefined or starts the current or the next week. */
 export function resolveWeekStart(requestedWeekStart: LocalDate | undefined, profile: Profile, now: Date): LocalDate {
   const currentWeekStart = getWeekStart(getLocalDate(now, profile.timeZone));
@@ -56,18 +67,35 @@ export function resolveWeekStart(requestedWeekStart: LocalDate | undefined, prof
   return weekStart;
 }
 
-/** The plan meets the profile's dietary needs even if `setup.dietary` omits them. */
-export function buildPlayerWeek({ history, weekStart, setup, ...request }: WeekBuildRequest): MealPlanResult {
+/** Adds the days of `storedPlan` that precede the result's `shoppingDay`, unchanged. */
+function keepEarlierDays({ plan, shopping }: MealPlanResult, storedPlan: MealPlan): MealPlanResult {
+  const days = plan.days.map((day, dayIndex) => (dayIndex < plan.shoppingDay ? storedPlan.days[dayIndex] : day));
+  const earlierMeals = storedPlan.meals.filter((meal) => meal.day < plan.shoppingDay);
+  return { plan: { ...plan, days, meals: [...earlierMeals, ...plan.meals] }, shopping };
+}
+
+/** Plans the days from `now` on. The plan meets the profile's dietary needs even if `setup.dietary` omits them. */
+export function buildPlayerWeek({
+  history,
+  storedPlan,
+  weekStart,
+  now,
+  setup,
+  ...request
+}: WeekBuildRequest): MealPlanResult {
   const { profile } = history;
   assertPro(profile);
-  return planMealWeek({
+  const todayIndex = countDaysBetween(weekStart, getLocalDate(now, profile.timeZone));
+  const result = planMealWeek({
     ...request,
+    shoppingDay: Math.max(todayIndex, PREVIOUS_SUNDAY_INDEX),
     profileId: profile.id,
     athlete: pickAthlete(profile),
     timeZone: profile.timeZone,
     setup: { ...setup, dietary: union(setup.dietary, profile.dietaryNeeds) },
     days: listWeekDates(weekStart).map((date) => getDayContext(getDayContextInput(history, date))),
   });
+  return storedPlan ? keepEarlierDays(result, storedPlan) : result;
 }
 
 export function listSwapOptions({ profile, ...target }: MealEditTarget): MealSwap[] {
@@ -77,7 +105,7 @@ export function listSwapOptions({ profile, ...target }: MealEditTarget): MealSwa
 
 export function changeMealStatus({ profile, ...target }: MealEditTarget, status: PlannedMealStatus): MealPlanResult {
   assertPro(profile);
-  return setMealStatus({ ...target, status });
+  return keepEarlierDays(setMealStatus({ ...target, status }), target.plan);
 }
 
 /** Idempotent: a meal that already has `recipeId` keeps its food. */
@@ -86,19 +114,34 @@ export function swapMeal(target: MealEditTarget, recipeId: string): MealPlanResu
   assertPro(profile);
   const hasRecipe = plan.meals.some((meal) => meal.id === mealId && meal.recipe.id === recipeId);
   if (hasRecipe) return changeMealStatus(target, 'planned');
-  return applyMealSwap({ plan, mealId, foodTable, recipeId, dietaryNeeds: profile.dietaryNeeds });
+  const result = applyMealSwap({ plan, mealId, foodTable, recipeId, dietaryNeeds: profile.dietaryNeeds });
+  return keepEarlierDays(result, plan);
 }
 
-/** A line whose `ingredientKey` is in `storedItems` keeps that item's `id` and `checked` value. */
+/** The line stays checked only if the packs that the player has checked off still cover it. */
+function getCheckedState(line: ShoppingLine, storedItem: ShoppingItem): CheckedState {
+  const ownedPackCount = storedItem.checked ? storedItem.purchase.packCount : storedItem.ownedPackCount;
+  const checked = ownedPackCount >= line.purchase.packCount;
+  return { checked, ownedPackCount: checked ? 0 : ownedPackCount };
+}
+
+/**
+ * A line whose `ingredientKey` is in `storedItems` keeps that item's `id`. A rebuild on a later day unchecks everything
+ * but pantry staples, because the groceries may have been eaten.
+ */
 export function mergeShoppingItems(
   { plan, shopping }: MealPlanResult,
+  storedPlan: MealPlan | undefined,
   storedItems: ShoppingItem[],
   createId: () => string,
 ): ShoppingUpdate {
   const storedItemsByKey = new Map(storedItems.map((item) => [item.ingredientKey, item]));
+  const coversSameDays = storedPlan !== undefined && countCoveredDays(storedPlan) === countCoveredDays(plan);
   const items = shopping.map((line) => {
-    const { id, checked } = storedItemsByKey.get(line.ingredientKey) ?? { id: createId(), checked: false };
-    return { ...line, id, checked, planId: plan.id, profileId: plan.profileId, weekStart: plan.weekStart };
+    const storedItem = storedItemsByKey.get(line.ingredientKey);
+    const id = storedItem?.id ?? createId();
+    const state = storedItem && (coversSameDays || line.isPantry) ? getCheckedState(line, storedItem) : UNCHECKED_STATE;
+    return { ...line, ...state, id, planId: plan.id, profileId: plan.profileId, weekStart: plan.weekStart };
   });
   return {
     items,

@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { addLocalDays, DAYS_PER_WEEK, type MealPlanInput, type PlanWithShopping } from '@hoopfed/core';
+import { addLocalDays, DAYS_PER_WEEK, type MealPlan, type MealPlanInput, type PlanWithShopping } from '@hoopfed/core';
 
 import type { AppDependencies } from '../dependencies';
 import { loadPlayerHistory } from '../meals/history';
@@ -11,9 +11,13 @@ import { buildPlayerWeek, type MealEditTarget, mergeShoppingItems, resolveWeekSt
 
 const SEED_LIMIT = 2 ** 31;
 
-async function savePlan(transaction: PlayerTransaction, result: MealPlanResult): Promise<PlanWithShopping> {
+async function savePlan(
+  transaction: PlayerTransaction,
+  result: MealPlanResult,
+  storedPlan: MealPlan | undefined,
+): Promise<PlanWithShopping> {
   const storedItems = await listRecords(transaction, 'shoppingItems', 'plan_id = $2', [result.plan.id]);
-  const { items, changedItems, deletedItemIds } = mergeShoppingItems(result, storedItems, randomUUID);
+  const { items, changedItems, deletedItemIds } = mergeShoppingItems(result, storedPlan, storedItems, randomUUID);
   await saveRecords(transaction, 'mealPlans', [result.plan]);
   await deleteRecords(transaction, 'shoppingItems', deletedItemIds);
   await saveRecords(transaction, 'shoppingItems', changedItems);
@@ -28,16 +32,18 @@ export function buildAndSavePlan(
 ): Promise<PlanWithShopping> {
   return runPlayerTransaction(dependencies, profileId, async (transaction) => {
     const weekStart = resolveWeekStart(requestedWeekStart, transaction.profile, transaction.now);
-    const storedPlans = await listRecordsBetween(transaction, 'mealPlans', weekStart, weekStart);
+    const storedPlan = (await listRecordsBetween(transaction, 'mealPlans', weekStart, weekStart)).at(0);
     const result = buildPlayerWeek({
       history: await loadPlayerHistory(transaction, weekStart, addLocalDays(weekStart, DAYS_PER_WEEK - 1)),
-      planId: storedPlans.at(0)?.id ?? randomUUID(),
+      planId: storedPlan?.id ?? randomUUID(),
+      storedPlan,
       weekStart,
+      now: transaction.now,
       setup,
       foodTable: dependencies.foods,
       seed: randomInt(SEED_LIMIT),
     });
-    return savePlan(transaction, result);
+    return savePlan(transaction, result, storedPlan);
   });
 }
 
@@ -50,6 +56,6 @@ export function editAndSavePlan(
   return runPlayerTransaction(dependencies, profileId, async (transaction) => {
     const plan = await getRecord(transaction, 'mealPlans', planId);
     const result = applyEdit({ profile: transaction.profile, plan, mealId, foodTable: dependencies.foods });
-    return savePlan(transaction, result);
+    return savePlan(transaction, result, plan);
   });
 }

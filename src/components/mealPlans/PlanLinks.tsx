@@ -17,7 +17,7 @@ const MIN_TILE_WIDTH = 150;
 /** The tiles that open the Shopping List and the Prep Guide. */
 export function PlanLinks({ plan }: { plan: MealPlan }): ReactElement {
   const groceryCount = useShoppingItems(plan).filter((item) => !item.isPantry).length;
-  const sessionCount = uniqBy(plan.prep, (step) => step.session).length;
+  const sessionCount = uniqBy(plan.prep, (step) => step.day).length;
   const prepTime = formatPrepTime(sumBy(plan.prep, (step) => step.minutes));
   return (
     <View style={styles.tiles}>

@@ -1,12 +1,5 @@
-import {
-  addLocalDays,
-  type MealPlan,
-  PREP_SESSION_LABELS,
-  PREP_SESSIONS,
-  type PrepSession,
-  type PrepStep,
-} from '@hoopfed/core';
-import { sumBy } from 'es-toolkit';
+import { addLocalDays, type LocalDate, type MealPlan, type PrepStep } from '@hoopfed/core';
+import { groupBy, sumBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -30,50 +23,52 @@ import { SPACING } from '@/theme';
 import { formatPrepTime, getMealDisplay } from './mealDisplay';
 import { IngredientList, StepList } from './recipeParts';
 
-/** In days after the plan's `weekStart`. */
-const SESSION_DAY_OFFSETS: Record<PrepSession, number> = { sunday: -1, wednesday: 2 };
 const STORAGE_STEP_DISPLAY = { icon: 'fridge-outline', tone: 'water' } as const;
 
 export function PrepGuide({ plan }: { plan: MealPlan }): ReactElement {
   const today = useToday();
-  const [session, setSession] = useState<PrepSession>(
-    today < addLocalDays(plan.weekStart, SESSION_DAY_OFFSETS.wednesday) ? 'sunday' : 'wednesday',
-  );
-  const steps = plan.prep.filter((step) => step.session === session);
+  const [requestedDate, setRequestedDate] = useState(today);
+  const stepsByDate = groupBy(plan.prep, (step) => addLocalDays(plan.weekStart, step.day));
+  const sessionDates = Object.keys(stepsByDate);
+  const sessionDate = sessionDates.filter((date) => date <= requestedDate).at(-1) ?? sessionDates.at(0);
+  if (sessionDate === undefined) {
+    return (
+      <StatusView
+        art="pot-steam"
+        title="Nothing to prep"
+        message="This plan needs no prep session. Each recipe tells you when to cook."
+      />
+    );
+  }
+  const steps = stepsByDate[sessionDate];
   const dishCount = steps.filter((step) => step.mealId !== null).length;
 
   return (
     <>
-      <SingleChoiceChips<PrepSession>
-        label="Prep session"
-        options={PREP_SESSIONS}
-        getTitle={(option) => PREP_SESSION_LABELS[option]}
-        value={session}
-        onChange={setSession}
-      />
-      {steps.length === 0 ? (
-        <StatusView
-          art="pot-steam"
-          title={`${PREP_SESSION_LABELS[session]} is free`}
-          message="There’s nothing to make ahead in this session. Check the other one."
+      {sessionDates.length > 1 && (
+        <SingleChoiceChips<LocalDate>
+          label="Prep session"
+          options={sessionDates}
+          getTitle={(date) => formatDate(date, 'EEEE')}
+          value={sessionDate}
+          onChange={setRequestedDate}
         />
-      ) : (
-        <HeroCard>
-          <Row isSpread>
-            <Text role="heading" aria-level={2} variant="title">
-              {formatDate(addLocalDays(plan.weekStart, SESSION_DAY_OFFSETS[session]), 'EEEE, MMM d')}
-            </Text>
-            <Badge text={formatPrepTime(sumBy(steps, (step) => step.minutes))} />
-          </Row>
-          <AdviceLine
-            text={
-              dishCount > 0
-                ? `Make ${formatCount(dishCount, 'dish', 'dishes')} ahead. Mark each container with its day.`
-                : 'No cooking in this session. Just stock the freezer.'
-            }
-          />
-        </HeroCard>
       )}
+      <HeroCard>
+        <Row isSpread>
+          <Text role="heading" aria-level={2} variant="title">
+            {formatDate(sessionDate, 'EEEE, MMM d')}
+          </Text>
+          <Badge text={formatPrepTime(sumBy(steps, (step) => step.minutes))} />
+        </Row>
+        <AdviceLine
+          text={
+            dishCount > 0
+              ? `Make ${formatCount(dishCount, 'dish', 'dishes')} ahead. Mark each container with its day.`
+              : 'No cooking in this session. Just stock the freezer.'
+          }
+        />
+      </HeroCard>
       {steps.map((step, index) => (
         <PrepStepCard key={step.id} plan={plan} step={step} label={`Step ${index + 1} of ${steps.length}`} />
       ))}

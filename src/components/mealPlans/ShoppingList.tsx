@@ -3,10 +3,12 @@ import {
   formatIngredientAmount,
   formatMoney,
   formatPurchase,
+  getRemainingPurchase,
   type MealPlan,
   type ShoppingItem,
   type Units,
 } from '@hoopfed/core';
+import { compact } from 'es-toolkit';
 import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,6 +30,7 @@ import { setShoppingItemChecked } from '@/store/actions/mealPlans';
 import { usePlayerStore, useProfile } from '@/store/hooks';
 import { SPACING } from '@/theme';
 
+import { formatRemainingDays } from './mealDisplay';
 import { groupByAisle } from './shoppingExport';
 
 interface ShoppingListProps {
@@ -84,7 +87,14 @@ function ShoppingProgress({ plan, items }: ShoppingListProps): ReactElement {
         <Text role="heading" aria-level={2} variant="title">
           {isComplete ? 'All stocked up' : progressText}
         </Text>
-        <Badge text={`Week of ${formatDate(plan.weekStart, 'MMM d')}`} tone={isComplete ? 'good' : 'brand'} />
+        <Badge
+          text={
+            plan.shoppingDay > 0
+              ? formatRemainingDays(plan.shoppingDay)
+              : `Week of ${formatDate(plan.weekStart, 'MMM d')}`
+          }
+          tone={isComplete ? 'good' : 'brand'}
+        />
       </Row>
       <ProgressBar label={progressText} fraction={isComplete ? 1 : checkedCount / items.length} color={color} />
       <Text variant="caption" color={plan.isOverBudget ? 'fair' : 'muted'}>
@@ -94,11 +104,18 @@ function ShoppingProgress({ plan, items }: ShoppingListProps): ReactElement {
   );
 }
 
-/** Adds the amount that the week uses to a packaged item: "1 bag (170 g) · you’ll use 80 g". */
+/** Adds the amount that the week uses to a partly used pack: "1 bag (170 g) · you’ll use 80 g". */
 function formatItemAmounts({ purchase, required }: ShoppingItem, units: Units): string {
   const purchaseText = formatPurchase(purchase, units);
   if (purchase.packName === null) return `Buy ${purchaseText}`;
+  if (required.qty === purchase.packCount * purchase.packQty) return purchaseText;
   return `${purchaseText} · you’ll use ${formatIngredientAmount(required, units)}`;
+}
+
+/** Returns null unless a change of the plan has raised the amount of an item that was checked. */
+function formatIncreaseNote(item: ShoppingItem, units: Units): string | null {
+  if (item.checked || item.ownedPackCount === 0) return null;
+  return `Your plan changed. Still to get: ${formatPurchase(getRemainingPurchase(item), units)}`;
 }
 
 interface ShoppingRowProps {
@@ -112,6 +129,7 @@ const ShoppingRow = memo(function ShoppingRow({ item, currency, units }: Shoppin
   const store = usePlayerStore();
   const { name, checked, estCost } = item;
   const amountText = formatItemAmounts(item, units);
+  const increaseNote = formatIncreaseNote(item, units);
   const costText = estCost === null ? null : formatMoney(estCost, currency);
 
   function toggleItem(): void {
@@ -123,7 +141,7 @@ const ShoppingRow = memo(function ShoppingRow({ item, currency, units }: Shoppin
     <Touchable
       role="checkbox"
       aria-checked={checked}
-      aria-label={`${name}, ${amountText}${costText === null ? '' : `, about ${costText}`}`}
+      aria-label={compact([name, amountText, costText && `about ${costText}`, increaseNote]).join(', ')}
       onPress={toggleItem}
       style={styles.row}
     >
@@ -139,6 +157,11 @@ const ShoppingRow = memo(function ShoppingRow({ item, currency, units }: Shoppin
         <Text variant="caption" color="muted">
           {amountText}
         </Text>
+        {increaseNote !== null && (
+          <Text variant="captionStrong" color="fair">
+            {increaseNote}
+          </Text>
+        )}
       </View>
       {costText !== null && (
         <Text variant="caption" color="muted">

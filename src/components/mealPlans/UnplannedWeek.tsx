@@ -1,4 +1,4 @@
-import { getWeekStart, type LocalDate } from '@hoopfed/core';
+import { getDayIndex, getWeekStart, type LocalDate } from '@hoopfed/core';
 import type { ReactElement, ReactNode } from 'react';
 
 import { OfflineBanner } from '@/components/sync/SyncBanners';
@@ -7,6 +7,7 @@ import { useToday } from '@/hooks/useClock';
 import { useProfile } from '@/store/hooks';
 
 import { FuelPreview } from './FuelPreview';
+import { formatRemainingDays } from './mealDisplay';
 import { openSetup } from './openSetup';
 
 export function UnplannedWeek({
@@ -17,7 +18,9 @@ export function UnplannedWeek({
   secondaryAction: ReactNode;
 }): ReactElement {
   const { isPro } = useProfile();
-  const currentWeekStart = getWeekStart(useToday());
+  const today = useToday();
+  const currentWeekStart = getWeekStart(today);
+  const firstDayIndex = weekStart === currentWeekStart ? getDayIndex(today) : 0;
 
   if (weekStart < currentWeekStart) {
     return (
@@ -35,7 +38,7 @@ export function UnplannedWeek({
       <StatusView
         art="silverware-fork-knife"
         title={weekStart === currentWeekStart ? 'Let’s fuel your week' : 'Get ahead on next week'}
-        message="Get meals from Monday to Sunday that fit your games and your budget, with a shopping list and a prep guide."
+        message={`Get meals for ${formatRemainingDays(firstDayIndex)} that fit your games and your budget, with a shopping list and a prep guide.`}
       >
         <Button title="Plan my meals" onPress={() => openSetup(weekStart)} />
         {secondaryAction}

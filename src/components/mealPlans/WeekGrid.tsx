@@ -1,4 +1,11 @@
-import { findMealConflicts, MEAL_SLOT_LABELS, type MealPlan, type PlannedMeal } from '@hoopfed/core';
+import {
+  findMealConflicts,
+  getDayIndex,
+  listDaysWithMeals,
+  MEAL_SLOT_LABELS,
+  type MealPlan,
+  type PlannedMeal,
+} from '@hoopfed/core';
 import { partition } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -39,8 +46,8 @@ export function WeekGrid({ plan }: { plan: MealPlan }): ReactElement {
           </View>
         </View>
       )}
-      {plan.days.map(({ date }, dayIndex) => (
-        <DayRow key={date} plan={plan} dayIndex={dayIndex} isStacked={isStacked} />
+      {listDaysWithMeals(plan).map(({ date }) => (
+        <DayRow key={date} plan={plan} dayIndex={getDayIndex(date)} isStacked={isStacked} />
       ))}
     </Card>
   );

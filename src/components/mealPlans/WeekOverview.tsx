@@ -1,20 +1,20 @@
 import {
+  countCoveredDays,
   DAY_LOAD_LABELS,
+  DAYS_PER_WEEK,
   formatMoney,
-  getLocalTime,
   getPlannedMealDate,
-  listUpcomingMeals,
+  getProratedBudget,
   type MealPlan,
 } from '@hoopfed/core';
 import type { ReactElement } from 'react';
 
 import { Badge, Banner, Card, GroupLabel, HeroCard, LabeledBar, Row, Text } from '@/components/ui';
-import { formatRelativeDate } from '@/format';
-import { useNow, useToday } from '@/hooks/useClock';
-import { useServices } from '@/services/services';
+import { formatCount, formatRelativeDate } from '@/format';
+import { useToday } from '@/hooks/useClock';
 
 import { CheckLabelsBanner, DietConflictBanner, LapsedProBanner, ScheduleChangeBanner } from './PlanBanners';
-import { useLoggedMealLookup } from './planHooks';
+import { useNextPlannedMeal } from './planHooks';
 import { PlanLinks } from './PlanLinks';
 import { PlannedMealRow } from './PlannedMealRow';
 import { WeekGrid } from './WeekGrid';
@@ -39,9 +39,7 @@ export function WeekOverview({ plan }: { plan: MealPlan }): ReactElement {
 /** Renders nothing before the plan's week starts or after its last meal. */
 function NextMealCard({ plan }: { plan: MealPlan }): ReactElement | null {
   const today = useToday();
-  const time = getLocalTime(useNow(), useServices().clock.getTimeZone());
-  const findLoggedMealId = useLoggedMealLookup(plan);
-  const meal = listUpcomingMeals(plan, today, time).find((candidate) => findLoggedMealId(candidate) === null);
+  const meal = useNextPlannedMeal(plan);
   if (!meal || today < plan.weekStart) return null;
   const date = getPlannedMealDate(plan, meal);
   return (
@@ -58,7 +56,9 @@ function NextMealCard({ plan }: { plan: MealPlan }): ReactElement | null {
 }
 
 function BudgetCard({ plan }: { plan: MealPlan }): ReactElement {
-  const { estCost, budget, currency, isOverBudget, storeMessage } = plan;
+  const { estCost, currency, isOverBudget, storeMessage } = plan;
+  const budget = getProratedBudget(plan);
+  const dayCount = countCoveredDays(plan);
   return (
     <Card>
       <LabeledBar
@@ -68,6 +68,8 @@ function BudgetCard({ plan }: { plan: MealPlan }): ReactElement {
         color={isOverBudget ? 'fair' : 'good'}
       />
       <Text variant="caption" color="muted">
+        {dayCount < DAYS_PER_WEEK &&
+          `That’s ${formatCount(dayCount, 'day')} of your ${formatMoney(plan.budget, currency)} weekly budget. `}
         Prices are estimates and leave out pantry staples. {storeMessage}
       </Text>
     </Card>

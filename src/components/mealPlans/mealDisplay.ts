@@ -7,6 +7,7 @@ import {
   PLANNED_MEAL_STATUS_LABELS,
   type PlannedMeal,
   type PlannedMealStatus,
+  WEEKDAY_NAMES,
 } from '@hoopfed/core';
 import { format } from 'date-fns';
 
@@ -73,4 +74,10 @@ export function formatPrepTime(totalMinutes: number): string {
   const minutes = totalMinutes % 60;
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** 3 → "Thursday to Sunday", 6 → "Sunday" */
+export function formatRemainingDays(firstDayIndex: number): string {
+  const firstDayName = WEEKDAY_NAMES[firstDayIndex];
+  return firstDayName === 'Sunday' ? firstDayName : `${firstDayName} to Sunday`;
 }

@@ -1,6 +1,16 @@
-import { getWeekStart, type LocalDate, type MealPlan, type PlannedMeal, type ShoppingItem } from '@hoopfed/core';
+import {
+  getLocalTime,
+  getPlannedMealDate,
+  getWeekStart,
+  listUpcomingMeals,
+  type LocalDate,
+  type MealPlan,
+  type PlannedMeal,
+  type ShoppingItem,
+} from '@hoopfed/core';
 
-import { useToday } from '@/hooks/useClock';
+import { useNow, useToday } from '@/hooks/useClock';
+import { useServices } from '@/services/services';
 import { selectLoggedMealId } from '@/store/actions/mealPlans';
 import { usePlayerState, useProfile, useRecordsBetween } from '@/store/hooks';
 
@@ -9,6 +19,11 @@ export function useCanEditWeek(weekStart: LocalDate): boolean {
   const { isPro } = useProfile();
   const currentWeekStart = getWeekStart(useToday());
   return isPro && weekStart >= currentWeekStart;
+}
+
+/** Meals before the plan's `shoppingDay` come from a previous build and are read-only. */
+export function useCanEditDay({ weekStart, shoppingDay }: MealPlan, dayIndex: number): boolean {
+  return useCanEditWeek(weekStart) && dayIndex >= shoppingDay;
 }
 
 /** The result is unordered. */
@@ -24,4 +39,15 @@ export function useLoggedMealLookup(plan: MealPlan): (meal: PlannedMeal) => stri
     const id = selectLoggedMealId({ meals, scanCharges }, plan.id, meal);
     return meals.has(id) ? id : null;
   };
+}
+
+/** Returns the first meal that is still due. A main meal is not due once any meal is logged in its slot. */
+export function useNextPlannedMeal(plan: MealPlan): PlannedMeal | undefined {
+  const today = useToday();
+  const time = getLocalTime(useNow(), useServices().clock.getTimeZone());
+  const findLoggedMealId = useLoggedMealLookup(plan);
+  const loggedSlots = useRecordsBetween('meals', today, today).map((meal) => meal.slot);
+  const isSlotLogged = (meal: PlannedMeal): boolean =>
+    meal.slot !== 'snack' && getPlannedMealDate(plan, meal) === today && loggedSlots.includes(meal.slot);
+  return listUpcomingMeals(plan, today, time).find((meal) => findLoggedMealId(meal) === null && !isSlotLogged(meal));
 }

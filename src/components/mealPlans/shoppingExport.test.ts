@@ -8,6 +8,7 @@ const RICE = {
   name: 'Rice',
   aisle: 'Grains and cereal',
   weekStart: '2027-01-11',
+  ownedPackCount: 0,
   purchase: { packCount: 1, packName: 'bag', packQty: 900, unit: 'g' },
 } as ShoppingItem;
 const BANANAS: ShoppingItem = {
@@ -21,6 +22,10 @@ test('the shared text lists items by aisle in the requested units', () => {
   expect(formatListText('2027-01-11', [RICE, BANANAS], 'imperial')).toBe(
     'Hoopfed shopping list, week of Jan 11, 2027\n\nProduce\n• Bananas: 6\n\nGrains and cereal\n• Rice: 1 bag (2 lb)',
   );
+});
+
+test('the shared text omits the packs that the player already has', () => {
+  expect(formatListText('2027-01-11', [{ ...BANANAS, ownedPackCount: 4 }], 'metric')).toContain('• Bananas: 2');
 });
 
 test('a second export creates only the new items', async () => {

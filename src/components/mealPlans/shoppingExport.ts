@@ -1,4 +1,12 @@
-import { type Aisle, AISLES, formatPurchase, type LocalDate, type ShoppingItem, type Units } from '@hoopfed/core';
+import {
+  type Aisle,
+  AISLES,
+  formatPurchase,
+  getRemainingPurchase,
+  type LocalDate,
+  type ShoppingItem,
+  type Units,
+} from '@hoopfed/core';
 import { sortBy } from 'es-toolkit';
 
 import { formatDate } from '@/format';
@@ -28,7 +36,7 @@ export function formatListTitle(weekStart: LocalDate): string {
 
 export function formatListText(weekStart: LocalDate, items: ShoppingItem[], units: Units): string {
   const sections = groupByAisle(items).map((group) => {
-    const lines = group.items.map((item) => `• ${item.name}: ${formatPurchase(item.purchase, units)}`);
+    const lines = group.items.map((item) => `• ${item.name}: ${formatPurchase(getRemainingPurchase(item), units)}`);
     return [group.aisle, ...lines].join('\n');
   });
   return [formatListTitle(weekStart), ...sections].join('\n\n');
@@ -49,7 +57,7 @@ export async function exportToReminders(
     const listTitle = formatListTitle(item.weekStart);
     const reminder = {
       title: item.name,
-      notes: `${formatPurchase(item.purchase, units)} · ${item.aisle}\n${listTitle}`,
+      notes: `${formatPurchase(getRemainingPurchase(item), units)} · ${item.aisle}\n${listTitle}`,
     };
     const storedReminder = storedReminders.find(({ title, notes }) => title === item.name && notes.includes(listTitle));
     if (!storedReminder) {

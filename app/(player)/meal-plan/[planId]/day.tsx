@@ -1,10 +1,10 @@
-import { type MealPlan, WEEKDAY_NAMES } from '@hoopfed/core';
+import { listDaysWithMeals, type MealPlan, WEEKDAY_NAMES } from '@hoopfed/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { DayCard } from '@/components/mealPlans/DayCard';
 import { MissingPlanScreen } from '@/components/mealPlans/MissingPlanScreen';
-import { useCanEditWeek } from '@/components/mealPlans/planHooks';
+import { useCanEditDay } from '@/components/mealPlans/planHooks';
 import { PlanLinks } from '@/components/mealPlans/PlanLinks';
 import { PlannedMealRow } from '@/components/mealPlans/PlannedMealRow';
 import { SwapMealSheet } from '@/components/mealPlans/SwapMealSheet';
@@ -23,7 +23,7 @@ export default function MealPlanDayRoute(): ReactElement {
 
 function DayScreen({ plan, dayIndex }: { plan: MealPlan; dayIndex: number }): ReactElement {
   const store = usePlayerStore();
-  const canEdit = useCanEditWeek(plan.weekStart);
+  const canEdit = useCanEditDay(plan, dayIndex);
   const [swapMealId, setSwapMealId] = useState<string | null>(null);
   const { date, load, targets, totals } = plan.days[dayIndex];
   const meals = plan.meals.filter((meal) => meal.day === dayIndex);
@@ -32,7 +32,7 @@ function DayScreen({ plan, dayIndex }: { plan: MealPlan; dayIndex: number }): Re
   return (
     <Screen title={TITLE} onRefresh={() => store.sync()}>
       <WeekStrip
-        days={plan.days.map((day) => ({ date: day.date, marker: DAY_LOAD_MARKERS[day.load] }))}
+        days={listDaysWithMeals(plan).map((day) => ({ date: day.date, marker: DAY_LOAD_MARKERS[day.load] }))}
         selectedDate={date}
         onSelect={(selectedDate) => router.setParams({ date: selectedDate })}
       />

@@ -1,9 +1,8 @@
-import type { PrepSession } from '@hoopfed/core';
 import { groupBy, partition } from 'es-toolkit';
 
 import type { Dish } from './catalog';
 import { getIngredient, type IngredientAmount, mergeAmounts } from './ingredients';
-import { getPrepSession, hasTimeToCook, isWeekend, SESSION_DAY_INDEXES } from './mealRules';
+import { findPrepDay, hasTimeToCook, isWeekend } from './mealRules';
 import type { WeekMeal } from './plate';
 
 /** One dish cooked once, for one or more meals. */
@@ -11,9 +10,9 @@ export interface Batch {
   dish: Dish;
   /** In time order. */
   meals: WeekMeal[];
+  shoppingDay: number;
   cookDayIndex: number;
-  /** Null when the batch is cooked outside the prep sessions. */
-  session: PrepSession | null;
+  isInPrepSession: boolean;
 }
 
 const DEFAULT_FRIDGE_DAYS = 3;
@@ -30,24 +29,27 @@ function canStoreUntilMeal(meal: WeekMeal, cookDayIndex: number): boolean {
   return meal.plate.dish.definition.makeAhead === 'reheat' || !exceedsFridgeLife(meal, cookDayIndex);
 }
 
-function scheduleBatch(meals: WeekMeal[]): Pick<Batch, 'cookDayIndex' | 'session'> {
+function scheduleBatch(meals: WeekMeal[], shoppingDay: number): Pick<Batch, 'cookDayIndex' | 'isInPrepSession'> {
   const [{ time, plate }] = meals;
   const { makeAhead } = plate.dish.definition;
-  const session = getPrepSession(time);
-  const sessionDayIndex = SESSION_DAY_INDEXES[session];
+  const sessionDayIndex = findPrepDay(time, shoppingDay);
+  if (sessionDayIndex === null) return { cookDayIndex: time.day, isInPrepSession: false };
   const storableMealCount = makeAhead ? meals.filter((meal) => canStoreUntilMeal(meal, sessionDayIndex)).length : 0;
   const requiresPrep = storableMealCount > 0 && !hasTimeToCook(plate.dish, time);
   const benefitsFromPrep = storableMealCount > 1 && time.slot !== 'dinner' && !isWeekend(time);
-  if (requiresPrep || benefitsFromPrep) return { cookDayIndex: sessionDayIndex, session };
-  return { cookDayIndex: makeAhead === 'overnight' ? time.day - 1 : time.day, session: null };
+  if (requiresPrep || benefitsFromPrep) return { cookDayIndex: sessionDayIndex, isInPrepSession: true };
+  return { cookDayIndex: makeAhead === 'overnight' ? time.day - 1 : time.day, isInPrepSession: false };
 }
 
 /** Splits the meals of one dish into as few batches as its storage life allows. */
-function splitIntoBatches(meals: WeekMeal[]): Batch[] {
+function splitIntoBatches(meals: WeekMeal[], shoppingDay: number): Batch[] {
   if (meals.length === 0) return [];
-  const schedule = scheduleBatch(meals);
+  const schedule = scheduleBatch(meals, shoppingDay);
   const [batchMeals, laterMeals] = partition(meals, (meal) => canStoreUntilMeal(meal, schedule.cookDayIndex));
-  return [{ dish: meals[0].plate.dish, meals: batchMeals, ...schedule }, ...splitIntoBatches(laterMeals)];
+  return [
+    { dish: meals[0].plate.dish, meals: batchMeals, shoppingDay, ...schedule },
+    ...splitIntoBatches(laterMeals, shoppingDay),
+  ];
 }
 
 /** Meals can share a batch only if they have the same make-ahead recipe with the same ingredient amounts. */
@@ -57,9 +59,11 @@ function getBatchKey({ time, plate }: WeekMeal): string {
 }
 
 /** `meals` must be in time order. Meals whose status is not `planned` belong to no batch. */
-export function buildBatches(meals: readonly WeekMeal[]): Batch[] {
+export function buildBatches(meals: readonly WeekMeal[], shoppingDay: number): Batch[] {
   const plannedMeals = meals.filter((meal) => meal.status === 'planned');
-  return Object.values(groupBy(plannedMeals, getBatchKey)).flatMap(splitIntoBatches);
+  return Object.values(groupBy(plannedMeals, getBatchKey)).flatMap((dishMeals) =>
+    splitIntoBatches(dishMeals, shoppingDay),
+  );
 }
 
 export function listBatchAmounts(meals: readonly WeekMeal[]): IngredientAmount[] {
@@ -67,8 +71,8 @@ export function listBatchAmounts(meals: readonly WeekMeal[]): IngredientAmount[]
 }
 
 /** Returns the meat and fish that would not keep in the fridge from the shopping day to the cook day. */
-export function listAmountsToFreeze({ meals, cookDayIndex }: Batch): IngredientAmount[] {
-  const storageDays = cookDayIndex - SESSION_DAY_INDEXES.sunday;
+export function listAmountsToFreeze({ meals, shoppingDay, cookDayIndex }: Batch): IngredientAmount[] {
+  const storageDays = cookDayIndex - shoppingDay;
   return listBatchAmounts(meals).filter(
     ({ key }) => storageDays > (getIngredient(key).purchasedFridgeDays ?? Infinity),
   );

@@ -12,6 +12,7 @@ const header: MealPlanHeader = {
   profileId: 'profile',
   weekStart: '2027-01-04',
   weightKg: 80,
+  shoppingDay: -1,
   days: [],
   stores: [],
   budget: 100,
@@ -86,6 +87,11 @@ describe('storage', () => {
   it('freezes raw chicken that is cooked after Tuesday', () => {
     const { plan } = buildPlanOfDish('chicken-fajitas', 'dinner', [1, 4]);
     expect(plan.prep[0].ingredients).toMatchObject([{ name: 'chicken breast for Friday', qty: 150 }]);
+  });
+
+  it('keeps raw chicken for Friday in the fridge when it is bought on Thursday', () => {
+    const { plan } = buildMealPlan({ ...header, shoppingDay: 3 }, [createMeal('chicken-fajitas', 4, 'dinner')]);
+    expect(plan.prep).toEqual([]);
   });
 
   it('moves a batch to the prep session when the dinner that cooks it becomes a team meal', () => {

@@ -1,4 +1,5 @@
 import {
+  getProratedBudget,
   type MealPlan,
   type MealPlanDay,
   type MealPlanSetup,
@@ -26,7 +27,8 @@ export interface MealPlanResult {
 }
 
 /** The fields of a plan that do not depend on its meals. */
-export interface MealPlanHeader extends MealPlanSetup, Pick<MealPlan, 'id' | 'profileId' | 'weekStart' | 'weightKg'> {
+export interface MealPlanHeader
+  extends MealPlanSetup, Pick<MealPlan, 'id' | 'profileId' | 'weekStart' | 'weightKg' | 'shoppingDay'> {
   days: Omit<MealPlanDay, 'totals'>[];
 }
 
@@ -79,7 +81,7 @@ function buildPlannedMeal(meal: WeekMeal, batches: Batch[]): PlannedMeal {
 
 /** Derives the stored plan, with its batches, prep guide and shopping list, from `meals` in time order. */
 export function buildMealPlan(header: MealPlanHeader, meals: readonly WeekMeal[]): MealPlanResult {
-  const batches = buildBatches(meals);
+  const batches = buildBatches(meals, header.shoppingDay);
   const shopping = buildShoppingList(meals, getPriceFactor(header));
   const estCost = Math.ceil(sumBy(shopping, (line) => line.estCost ?? 0));
   const plan = {
@@ -91,7 +93,7 @@ export function buildMealPlan(header: MealPlanHeader, meals: readonly WeekMeal[]
     meals: meals.map((meal) => buildPlannedMeal(meal, batches)),
     prep: buildPrepGuide(batches, header.id),
     estCost,
-    isOverBudget: estCost > header.budget,
+    isOverBudget: estCost > getProratedBudget(header),
     budgetMessage: describeBudget(estCost, header),
     storeMessage: describeStoreEffect(header.stores),
   };

@@ -107,6 +107,7 @@ export interface DayMeals {
 }
 
 export function getDayPenalty({ meals, targets, mealKcal }: DayMeals, weightKg: number): DayPenalty {
+  if (meals.length === 0) return { violation: 0, preference: 0 };
   const totals = { kcal: 0, proteinG: 0, carbsG: 0, fatG: 0, fiberG: 0, sugarG: 0 };
   let mealPenalty = 0;
   meals.forEach((meal, index) => {

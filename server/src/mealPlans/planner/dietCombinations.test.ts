@@ -7,7 +7,6 @@ import {
   mealPlanSchema,
   type PlannedMeal,
   POSITIONS,
-  PREP_SESSIONS,
 } from '@hoopfed/core';
 import { countBy, uniq } from 'es-toolkit';
 import { beforeAll, describe, expect, it } from 'vitest';
@@ -157,7 +156,7 @@ describe('plans for all 128 combinations of needs at each effort', () => {
   });
 
   it('have two prep sessions', () => {
-    for (const { plan } of results) expect(uniq(plan.prep.map(({ session }) => session))).toEqual(PREP_SESSIONS);
+    for (const { plan } of results) expect(uniq(plan.prep.map(({ day }) => day))).toEqual([-1, 2]);
   });
 
   it('list at most 50 items besides pantry staples', () => {

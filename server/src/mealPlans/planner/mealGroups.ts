@@ -1,4 +1,4 @@
-import type { CookEffort } from '@hoopfed/core';
+import type { MealPlan } from '@hoopfed/core';
 import { groupBy } from 'es-toolkit';
 
 import type { Dish } from './catalog';
@@ -21,23 +21,36 @@ const BATCH_MEAL_IDS = [
   ['5-lunch', '6-dinner'],
 ];
 
-function canFillGroup(dish: Dish, times: MealTime[], cookEffort: CookEffort): boolean {
+type CookingLimits = Pick<MealPlan, 'cookEffort' | 'shoppingDay'>;
+
+function canFillGroup(dish: Dish, times: MealTime[], { cookEffort, shoppingDay }: CookingLimits): boolean {
   const [firstTime] = times;
   const isBatch = times.length > 1;
+  const isOnShoppingDay = firstTime.day === shoppingDay;
   if (isBatch && !dish.definition.makeAhead) return false;
+  if (isOnShoppingDay && dish.definition.makeAhead === 'overnight') return false;
   // To keep the prep sessions short, they take no weekend batch, and a slow breakfast only at the highest effort.
   const canUsePrepSession =
-    isBatch && !isWeekend(firstTime) && (firstTime.slot !== 'breakfast' || cookEffort === 'loves_cooking');
+    isBatch &&
+    !isOnShoppingDay &&
+    !isWeekend(firstTime) &&
+    (firstTime.slot !== 'breakfast' || cookEffort === 'loves_cooking');
   return (
     times.every((time) => fitsSlotAndEffort(dish, time, cookEffort)) &&
     (canUsePrepSession || hasTimeToCook(dish, firstTime))
   );
 }
 
-export function buildMealGroups(weekTimes: MealTime[], dishes: Dish[], cookEffort: CookEffort): MealGroup[] {
-  const timesByGroupId = groupBy(weekTimes, ({ id }) => BATCH_MEAL_IDS.find((ids) => ids.includes(id))?.[0] ?? id);
+/** A breakfast on `shoppingDay` starts no batch, because batch breakfasts are made the day before. */
+function getGroupId({ id, day, slot }: MealTime, shoppingDay: number): string {
+  if (day === shoppingDay && slot === 'breakfast') return id;
+  return BATCH_MEAL_IDS.find((ids) => ids.includes(id))?.join() ?? id;
+}
+
+export function buildMealGroups(weekTimes: MealTime[], dishes: Dish[], limits: CookingLimits): MealGroup[] {
+  const timesByGroupId = groupBy(weekTimes, (time) => getGroupId(time, limits.shoppingDay));
   return Object.values(timesByGroupId).map((times) => ({
     times,
-    candidates: dishes.filter((dish) => canFillGroup(dish, times, cookEffort)),
+    candidates: dishes.filter((dish) => canFillGroup(dish, times, limits)),
   }));
 }

@@ -1,11 +1,4 @@
-import {
-  type CookEffort,
-  type DietaryNeed,
-  KCAL_PER_GRAM,
-  meetsDietaryNeeds,
-  type Nutrients,
-  type PrepSession,
-} from '@hoopfed/core';
+import { type CookEffort, type DietaryNeed, KCAL_PER_GRAM, meetsDietaryNeeds, type Nutrients } from '@hoopfed/core';
 
 import type { Dish, SideOption } from './catalog';
 import type { WeekMeal } from './plate';
@@ -18,8 +11,7 @@ const MAX_RECIPE_MINUTES: Record<CookEffort, number> = {
   loves_cooking: Infinity,
 };
 const MAX_MAIN_DISH_REPEATS = 3;
-/** Day index -1 is the Sunday before the week, which is also the shopping day. */
-export const SESSION_DAY_INDEXES: Record<PrepSession, number> = { sunday: -1, wednesday: 2 };
+const WEDNESDAY_INDEX = 2;
 const SATURDAY_INDEX = 5;
 const DAY_MINUTES = 24 * HOUR_MINUTES;
 const LATE_DINNER_MINUTE = 19 * HOUR_MINUTES;
@@ -31,9 +23,17 @@ export function fitsSlotAndEffort({ definition }: Dish, time: MealTime, cookEffo
   return definition.slots.includes(time.slot) && definition.minutes <= MAX_RECIPE_MINUTES[cookEffort];
 }
 
-/** Returns the last prep session before the meal. Sessions take place after dinner. */
-export function getPrepSession({ day }: MealTime): PrepSession {
-  return day <= SESSION_DAY_INDEXES.wednesday ? 'sunday' : 'wednesday';
+function isAfterWednesday({ day }: MealTime): boolean {
+  return day > WEDNESDAY_INDEX;
+}
+
+/**
+ * Returns the day index of the last prep session before the meal, or null if there is none.
+ * Sessions take place after dinner on `shoppingDay` and, if it comes later, on Wednesday.
+ */
+export function findPrepDay(time: MealTime, shoppingDay: number): number | null {
+  if (time.day === shoppingDay) return null;
+  return isAfterWednesday(time) ? Math.max(shoppingDay, WEDNESDAY_INDEX) : shoppingDay;
 }
 
 export function isWeekend({ day }: MealTime): boolean {
@@ -89,7 +89,7 @@ export function listMealsWithDish(weekMeals: readonly WeekMeal[], dish: Dish): W
 function canShareBatch(first: WeekMeal, second: WeekMeal): boolean {
   return (
     first.plate.serving.scale === second.plate.serving.scale &&
-    getPrepSession(first.time) === getPrepSession(second.time)
+    isAfterWednesday(first.time) === isAfterWednesday(second.time)
   );
 }
 

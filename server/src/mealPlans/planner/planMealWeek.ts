@@ -1,4 +1,4 @@
-import type { Athlete, DayContext, MealPlanSetup } from '@hoopfed/core';
+import { type Athlete, type DayContext, getProratedBudget, type MealPlanSetup } from '@hoopfed/core';
 import { pick } from 'es-toolkit';
 
 import type { FoodTable } from '../../foods/foodTable';
@@ -16,6 +16,8 @@ export interface MealWeekRequest {
   setup: MealPlanSetup;
   /** Monday through Sunday. */
   days: readonly DayContext[];
+  /** Days before this index get no meals. */
+  shoppingDay: number;
   timeZone: string;
   foodTable: FoodTable;
   /** A 32-bit integer. Equal requests give equal plans. */
@@ -32,6 +34,7 @@ const SAVING_STAGES = [
 /** A random penalty per dish, up to this value, makes each seed favor different dishes. */
 const MAX_DISH_BIAS = 2;
 const CHEAPEST_WEEK_NOTE = 'It’s the cheapest full week we found, and your portions stay full size.';
+const CHEAPEST_PARTIAL_WEEK_NOTE = 'It’s the cheapest plan we found, and whole packs leave food for next week.';
 
 export function planMealWeek({
   planId,
@@ -39,6 +42,7 @@ export function planMealWeek({
   athlete,
   setup,
   days,
+  shoppingDay,
   timeZone,
   foodTable,
   seed,
@@ -49,6 +53,7 @@ export function planMealWeek({
     profileId,
     weekStart: days[0].date,
     weightKg: athlete.weightKg,
+    shoppingDay,
     days: days.map(({ date, load, targets }) => ({
       date,
       load,
@@ -56,8 +61,10 @@ export function planMealWeek({
     })),
   };
   const { dishes, sides } = buildCatalog(setup, foodTable);
-  const weekTimes = days.flatMap((day, dayIndex) => buildTimetable(day, dayIndex, timeZone));
-  const groups = buildMealGroups(weekTimes, dishes, setup.cookEffort);
+  const weekTimes = days
+    .flatMap((day, dayIndex) => buildTimetable(day, dayIndex, timeZone))
+    .filter((time) => time.day >= shoppingDay);
+  const groups = buildMealGroups(weekTimes, dishes, header);
   const random = createRandom(seed);
   const dishBiases = new Map(dishes.map((dish) => [dish, MAX_DISH_BIAS * random.nextFraction()]));
   const space: SearchSpace = { goals: header, groups, sides, dishBiases, random };
@@ -66,13 +73,14 @@ export function planMealWeek({
   let cheapestResult = buildMealPlan(header, meals);
   for (const { costWeight, maxCostToBudgetRatio } of SAVING_STAGES) {
     const { isOverBudget, estCost } = cheapestResult.plan;
-    if (!isOverBudget || estCost / setup.budget > maxCostToBudgetRatio) continue;
+    if (!isOverBudget || estCost / getProratedBudget(header) > maxCostToBudgetRatio) continue;
     meals = optimizeMeals(meals, space, costWeight);
     const result = buildMealPlan(header, meals);
     if (result.plan.estCost < cheapestResult.plan.estCost) cheapestResult = result;
   }
 
   const { plan, shopping } = cheapestResult;
-  const budgetMessage = plan.isOverBudget ? `${plan.budgetMessage} ${CHEAPEST_WEEK_NOTE}` : plan.budgetMessage;
+  const note = shoppingDay > 0 ? CHEAPEST_PARTIAL_WEEK_NOTE : CHEAPEST_WEEK_NOTE;
+  const budgetMessage = plan.isOverBudget ? `${plan.budgetMessage} ${note}` : plan.budgetMessage;
   return { plan: { ...plan, budgetMessage }, shopping };
 }

@@ -1,4 +1,4 @@
-import { PREP_SESSIONS, type PrepSession, type PrepStep, type RecipeIngredient, WEEKDAY_NAMES } from '@hoopfed/core';
+import { type PrepStep, type RecipeIngredient, WEEKDAY_NAMES } from '@hoopfed/core';
 import { sortBy } from 'es-toolkit';
 
 import { type Batch, listAmountsToFreeze, listBatchAmounts } from './batches';
@@ -24,7 +24,7 @@ function buildFreezingSteps(batches: Batch[]): PrepStepContent[] {
   if (ingredients.length === 0) return [];
   return [
     {
-      session: 'sunday',
+      day: batches[0].shoppingDay,
       title: 'Freeze what you’ll use later',
       text: 'These won’t keep in the fridge. Freeze each in its own bag, marked with its day, and move it to the fridge the day before.',
       minutes: PACKING_MINUTES,
@@ -34,12 +34,12 @@ function buildFreezingSteps(batches: Batch[]): PrepStepContent[] {
   ];
 }
 
-function buildBatchSteps(batch: Batch, session: PrepSession): PrepStepContent[] {
-  const { dish, meals } = batch;
+function buildBatchSteps(batch: Batch): PrepStepContent[] {
+  const { dish, meals, cookDayIndex } = batch;
   const division = meals.length > 1 ? `Divide it evenly into ${meals.length} containers.` : 'Put it in a container.';
   return [
     {
-      session,
+      day: cookDayIndex,
       title: dish.title,
       text: dish.steps.join(' '),
       minutes: dish.definition.minutes,
@@ -47,7 +47,7 @@ function buildBatchSteps(batch: Batch, session: PrepSession): PrepStepContent[] 
       ingredients: listBatchAmounts(meals).map(buildRecipeIngredient),
     },
     {
-      session,
+      day: cookDayIndex,
       title: 'Pack it up',
       text: `${division} ${describePacking(batch, meals)}`,
       minutes: PACKING_MINUTES,
@@ -59,12 +59,10 @@ function buildBatchSteps(batch: Batch, session: PrepSession): PrepStepContent[] 
 
 /** Each session cooks its longest recipe first. */
 export function buildPrepGuide(batches: Batch[], planId: string): PrepStep[] {
-  const cookingSteps = PREP_SESSIONS.flatMap((session) => {
-    const sessionBatches = batches.filter((batch) => batch.session === session);
-    return sortBy(sessionBatches, [(batch) => -batch.dish.definition.minutes]).flatMap((batch) =>
-      buildBatchSteps(batch, session),
-    );
-  });
+  const cookingSteps = sortBy(
+    batches.filter((batch) => batch.isInPrepSession),
+    ['cookDayIndex', (batch) => -batch.dish.definition.minutes],
+  ).flatMap(buildBatchSteps);
   return [...buildFreezingSteps(batches), ...cookingSteps].map((step, index) => ({
     id: `step-${index + 1}`,
     planId,

@@ -1,4 +1,11 @@
-import { formatMoney, type MealPlanSetup } from '@hoopfed/core';
+import {
+  countCoveredDays,
+  DAYS_PER_WEEK,
+  formatMoney,
+  getProratedBudget,
+  type MealPlan,
+  type MealPlanSetup,
+} from '@hoopfed/core';
 import { deburr, meanBy } from 'es-toolkit';
 
 import { CURRENCY_PRICE_FACTORS, STORE_PRICE_LEVELS } from '../../../data/recipes';
@@ -56,10 +63,11 @@ export function describeStoreEffect(stores: readonly string[]): string {
   return sentences.join(' ');
 }
 
-export function describeBudget(
-  estCost: number,
-  { budget, currency }: Pick<MealPlanSetup, 'budget' | 'currency'>,
-): string {
+export function describeBudget(estCost: number, plan: Pick<MealPlan, 'budget' | 'currency' | 'shoppingDay'>): string {
+  const { currency } = plan;
+  const budget = getProratedBudget(plan);
+  const dayCount = countCoveredDays(plan);
+  const period = dayCount === DAYS_PER_WEEK ? '' : ` for ${dayCount} ${dayCount === 1 ? 'day' : 'days'}`;
   const comparison = estCost > budget ? 'over' : 'within';
-  return `About ${formatMoney(estCost, currency)} without pantry staples, ${comparison} your ${formatMoney(budget, currency)} budget.`;
+  return `About ${formatMoney(estCost, currency)} without pantry staples, ${comparison} your ${formatMoney(budget, currency)} budget${period}.`;
 }

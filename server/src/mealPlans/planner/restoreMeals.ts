@@ -26,10 +26,12 @@ function restoreMeal(meal: PlannedMeal, catalog: Catalog): WeekMeal {
   };
 }
 
-/** Converts the meals of a stored plan back to the planner's representation. */
-export function restoreMeals({ meals, likes }: MealPlan, foodTable: FoodTable): WeekMeal[] {
+/** Converts the meals of a stored plan, from `shoppingDay` on, back to the planner's representation. */
+export function restoreMeals({ meals, likes, shoppingDay }: MealPlan, foodTable: FoodTable): WeekMeal[] {
   const getCatalog = memoize((dietary: DietaryNeed[]) => buildCatalog({ dietary, likes }, foodTable), {
     getCacheKey: (dietary) => dietary.join(),
   });
-  return meals.map((meal) => restoreMeal(meal, getCatalog(meal.recipe.adaptedFor)));
+  return meals
+    .filter((meal) => meal.day >= shoppingDay)
+    .map((meal) => restoreMeal(meal, getCatalog(meal.recipe.adaptedFor)));
 }

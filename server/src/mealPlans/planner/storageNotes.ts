@@ -57,7 +57,7 @@ export type MealSource = Pick<PlannedMeal, 'source' | 'leftoverOfMealId' | 'sour
 export function describeMealSource(meal: WeekMeal, batch: Batch): MealSource {
   const [firstMeal] = batch.meals;
   const leftoverOfMealId = meal === firstMeal ? null : firstMeal.time.id;
-  if (batch.session !== null) {
+  if (batch.isInPrepSession) {
     return {
       source: 'prep',
       leftoverOfMealId,

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import { LogMealButton } from '@/components/mealPlans/LogMealButton';
 import { MissingPlanScreen } from '@/components/mealPlans/MissingPlanScreen';
-import { useCanEditWeek } from '@/components/mealPlans/planHooks';
+import { useCanEditDay } from '@/components/mealPlans/planHooks';
 import { RecipeDetail } from '@/components/mealPlans/RecipeDetail';
 import { SwapMealSheet } from '@/components/mealPlans/SwapMealSheet';
 import { Screen } from '@/components/ui';
@@ -21,7 +21,7 @@ export default function RecipeRoute(): ReactElement {
 }
 
 function RecipeScreen({ plan, meal }: { plan: MealPlan; meal: PlannedMeal }): ReactElement {
-  const canEdit = useCanEditWeek(plan.weekStart);
+  const canEdit = useCanEditDay(plan, meal.day);
   const [isSwapOpen, setIsSwapOpen] = useState(false);
   return (
     <Screen
