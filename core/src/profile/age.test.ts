@@ -32,7 +32,11 @@ describe('getBirthDateError', () => {
     expect(getBirthDateError('2000-01-01', TODAY, '2011-01-01')).toContain('under 18');
   });
 
-  it('accepts an edit that keeps a minor under 18', () => {
-    expect(getBirthDateError('2010-01-01', TODAY, '2011-01-01')).toBeNull();
+  it('rejects an edit that makes a minor older', () => {
+    expect(getBirthDateError('2010-12-31', TODAY, '2011-01-01')).toContain('under 18');
+  });
+
+  it('accepts an edit that makes a minor younger', () => {
+    expect(getBirthDateError('2012-01-01', TODAY, '2011-01-01')).toBeNull();
   });
 });

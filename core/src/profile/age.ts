@@ -20,8 +20,9 @@ export function getBirthDateError(birthDate: LocalDate, today: LocalDate, stored
   if (birthDate > today) return 'Your birth date can’t be in the future.';
   if (age < MINIMUM_AGE) return `Hoopfed is for players aged ${MINIMUM_AGE} and up.`;
   if (age > MAXIMUM_AGE) return 'Check the year of your birth date.';
-  if (storedBirthDate && !isAdult(storedBirthDate, today) && age >= ADULT_AGE) {
-    return `You joined as under ${ADULT_AGE}, so this date can’t make you ${ADULT_AGE} or over.`;
+  // Any earlier date brings the 18th birthday forward, even one that leaves the player a minor today.
+  if (storedBirthDate && !isAdult(storedBirthDate, today) && birthDate < storedBirthDate) {
+    return `While you’re under ${ADULT_AGE}, you can’t change this date to make you older.`;
   }
   return null;
 }

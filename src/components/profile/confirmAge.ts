@@ -9,7 +9,7 @@ export function confirmAge(birthDate: LocalDate, today: LocalDate): Promise<bool
     title: `You’re ${age}, right?`,
     message:
       age < ADULT_AGE
-        ? `Check it now. Later on, you can’t change your birth date to make you ${ADULT_AGE} or over.`
+        ? 'Check it now. Later on, you can’t change your birth date to make you older.'
         : `We ask because the leaderboard is only for players ${ADULT_AGE} and over.`,
     confirmTitle: `Yes, I’m ${age}`,
     cancelTitle: 'Change birth date',
