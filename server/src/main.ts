@@ -2,29 +2,35 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 
 import { getRequestListener } from '@hono/node-server';
-import { HOUR_MS } from '@hoopfed/core';
+import { MINUTE_MS } from '@hoopfed/core';
 import { pino } from 'pino';
 
 import { deleteExpiredCredentials } from './accounts/cleanup';
 import { createApp } from './app';
 import { migrateDatabase } from './database/migrate';
 import type { AppDependencies } from './dependencies';
+import { resumePendingScans } from './meals/pendingScans';
 import { createProductionDependencies } from './productionDependencies';
 import { readSettings, type Settings, SettingsError } from './settings';
 
+const MAINTENANCE_INTERVAL_MS = 10 * MINUTE_MS;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CONNECTION_POLL_MS = 100;
 /** Longer than the usual 60 s idle timeout of a reverse proxy, so that the proxy closes connections first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-function scheduleCleanup({ database, clock, logger }: AppDependencies): NodeJS.Timeout {
-  function runCleanup(): void {
-    deleteExpiredCredentials(database, clock.getNow()).catch((error: unknown) =>
-      logger.warn({ reason: String(error) }, 'Cleanup failed'),
-    );
+function scheduleMaintenance(dependencies: AppDependencies): NodeJS.Timeout {
+  const { database, clock, logger } = dependencies;
+  async function runMaintenance(): Promise<void> {
+    try {
+      await deleteExpiredCredentials(database, clock.getNow());
+      await resumePendingScans(dependencies);
+    } catch (error) {
+      logger.warn({ reason: String(error) }, 'Maintenance failed');
+    }
   }
-  runCleanup();
-  return setInterval(runCleanup, HOUR_MS);
+  void runMaintenance();
+  return setInterval(runMaintenance, MAINTENANCE_INTERVAL_MS);
 }
 
 /** Stops accepting connections and waits up to SHUTDOWN_TIMEOUT_MS for requests in flight. */
@@ -45,12 +51,12 @@ async function runServer(settings: Settings): Promise<void> {
     getRequestListener(createApp(dependencies).fetch),
   );
   await once(server.listen(settings.PORT, settings.HOST), 'listening');
-  const cleanupTimer = scheduleCleanup(dependencies);
+  const maintenanceTimer = scheduleMaintenance(dependencies);
   const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   logger.info({ address: server.address() }, 'Listening');
 
   await stopSignal;
-  clearInterval(cleanupTimer);
+  clearInterval(maintenanceTimer);
   await closeServer(server);
   await Promise.all([dependencies.plateReader.close(), dependencies.database.end()]);
   logger.info('Stopped');

@@ -24,25 +24,21 @@ async function storeUpload(transaction: PlayerTransaction, input: ScanInput, ima
   return meal;
 }
 
-/** Reads the photo between two transactions, so that inference holds no lock or connection. */
-export async function scanMeal(
+/**
+ * Reads `photo` for a meal with a reservation, stores the result and releases the reservation. The read runs outside
+ * any transaction, so that inference holds no lock or connection.
+ */
+export async function finishScan(
   dependencies: AppDependencies,
-  profileId: string,
-  input: ScanInput,
-  photoBytes: Uint8Array,
+  { id, profileId }: Pick<Meal, 'id' | 'profileId'>,
+  photo: Buffer,
 ): Promise<Meal> {
   const { database, plateReader, foods } = dependencies;
-  const images = await normalizePhoto(photoBytes);
-  const uploadedMeal = await runPlayerTransaction(dependencies, profileId, (transaction) =>
-    storeUpload(transaction, input, images),
-  );
-  if (uploadedMeal.status !== 'pending') return uploadedMeal;
-
   try {
-    const reading = await plateReader.readPlate(images.photo);
+    const reading = await plateReader.readPlate(photo);
     const items = resolveMealItems(reading.items, foods);
     return await runPlayerTransaction(dependencies, profileId, async (transaction) => {
-      const storedMeal = await getRecord(transaction, 'meals', input.id);
+      const storedMeal = await getRecord(transaction, 'meals', id);
       // A concurrent retry or a manual edit can score the meal first.
       if (storedMeal.status !== 'pending') return storedMeal;
       const history = await loadPlayerHistory(transaction, storedMeal.localDate);
@@ -52,6 +48,19 @@ export async function scanMeal(
       return meal;
     });
   } finally {
-    await releaseScanReservation({ database, profileId }, input.id);
+    await releaseScanReservation({ database, profileId }, id);
   }
+}
+
+export async function scanMeal(
+  dependencies: AppDependencies,
+  profileId: string,
+  input: ScanInput,
+  photoBytes: Uint8Array,
+): Promise<Meal> {
+  const images = await normalizePhoto(photoBytes);
+  const meal = await runPlayerTransaction(dependencies, profileId, (transaction) =>
+    storeUpload(transaction, input, images),
+  );
+  return meal.status === 'pending' ? finishScan(dependencies, meal, images.photo) : meal;
 }
