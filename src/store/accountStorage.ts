@@ -1,3 +1,5 @@
+import { createUnauthorizedError } from '@hoopfed/core';
+
 import type { RecordStorage, StorageEntry } from '../services/storage';
 
 /** Part of every key. A release that changes a stored shape increments it and migrates the previous keys. */
@@ -23,6 +25,7 @@ function parseJson(text: string | null): unknown {
 export class AccountStorage {
   private readonly storage: RecordStorage;
   private readonly namespace: string;
+  private isDeleted = false;
 
   constructor(storage: RecordStorage, accountId: string) {
     this.storage = storage;
@@ -40,8 +43,9 @@ export class AccountStorage {
     return texts.map(parseJson);
   }
 
-  /** Rejects with a `StorageWriteError`. */
+  /** Rejects with a `StorageWriteError`, or with `unauthorized` after `deleteAll`. */
   async writeValues(valuesByKey: Record<string, unknown>): Promise<void> {
+    if (this.isDeleted) throw createUnauthorizedError();
     const entries = Object.entries(valuesByKey).map(([key, value]): StorageEntry => [
       this.namespace + key,
       JSON.stringify(value),
@@ -57,7 +61,9 @@ export class AccountStorage {
     return this.storage.deleteKeys(keys.map((key) => this.namespace + key));
   }
 
+  /** Also refuses later writes, which a request that is still in flight could make. */
   async deleteAll(): Promise<void> {
+    this.isDeleted = true;
     await this.deleteKeys(await this.listKeys(''));
   }
 }

@@ -4,7 +4,14 @@ import { createStore } from 'zustand/vanilla';
 
 import type { PhotoStorage } from '../services/storage';
 import type { AccountStorage } from './accountStorage';
-import { type OutboxEntry, type PlayerData, type QueuedWrite, replayOutbox } from './outbox';
+import {
+  changesOnlyDeletedRecords,
+  isSuperseded,
+  type OutboxEntry,
+  type PlayerData,
+  type QueuedWrite,
+  replayOutbox,
+} from './outbox';
 import { OutboxStorage } from './outboxStorage';
 import { RecordCache } from './recordCache';
 import { EMPTY_RECORD_SET, mergeRecords } from './recordSet';
@@ -80,7 +87,7 @@ export class LocalStore {
     const entry: OutboxEntry = { ...write, sequence: this.lastSequence, status: 'queued' };
     await this.outboxStorage.saveEntry(entry);
     this.updateData({ outbox: sortBy([...this.state.getState().outbox, entry], ['sequence']) });
-    await this.removeEntries(this.listEntries('rejected').filter(({ recordKey }) => recordKey === write.recordKey));
+    await this.removeSupersededRejections();
   }
 
   listEntries(status: OutboxEntry['status']): OutboxEntry[] {
@@ -99,6 +106,7 @@ export class LocalStore {
     this.updateData({ outbox: outbox.map((other) => (other.sequence === entry.sequence ? updatedEntry : other)) });
     // If this write fails, the entry is sent again after a restart, which is harmless.
     await this.outboxStorage.saveEntry(updatedEntry).catch(() => this.state.setState({ hasStorageError: true }));
+    await this.removeSupersededRejections();
   }
 
   async removeEntries(entries: readonly OutboxEntry[]): Promise<void> {
@@ -110,6 +118,9 @@ export class LocalStore {
 
   async applySyncPage(page: SyncPage): Promise<void> {
     if (page.isReset) await this.cache.deleteAll();
+    await this.removeEntries(
+      this.listEntries('rejected').filter((entry) => changesOnlyDeletedRecords(entry, page.deletions)),
+    );
     const { confirmed, restoreProgress, hasStorageError } = this.state.getState();
     const base = page.isReset ? EMPTY_DATA : confirmed;
     const isRestoring = restoreProgress !== null && page.cursor < page.latestCursor;
@@ -132,6 +143,11 @@ export class LocalStore {
       // The shards stay dirty, and the next pull saves them again.
       this.state.setState({ hasStorageError: true });
     }
+  }
+
+  private removeSupersededRejections(): Promise<void> {
+    const { outbox } = this.state.getState();
+    return this.removeEntries(this.listEntries('rejected').filter((entry) => isSuperseded(entry, outbox)));
   }
 
   private updateData(changes: Partial<PlayerState>): void {

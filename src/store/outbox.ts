@@ -1,5 +1,5 @@
-import { getTier, type Profile, type RecordKind, type RecordOf } from '@hoopfed/core';
-import { sumBy, uniq } from 'es-toolkit';
+import { getTier, type Profile, type RecordKind, type RecordOf, type SyncPage } from '@hoopfed/core';
+import { isSubset, sumBy, uniq } from 'es-toolkit';
 
 import type { ApiRequest } from '../services/api';
 import { type AnyRecord, type RecordSet, RecordSetBuilder } from './recordSet';
@@ -15,8 +15,10 @@ export type RecordChange = { [Kind in RecordKind]: ChangeOf<Kind> }[RecordKind];
 /** An idempotent request together with its expected effect. */
 export interface QueuedWrite {
   request: Pick<ApiRequest, 'method' | 'path' | 'body'>;
-  /** Writes with the same key are sent in order, and a new write replaces rejected ones. Usually the record's id. */
+  /** Writes with the same key are sent in order. Usually the record's id. */
   recordKey: string;
+  /** The field names, or the event ids of a series, that the request sets. Undefined if it sets the whole record. */
+  partKeys?: string[];
   changes: RecordChange[];
   profileChanges?: Partial<Profile>;
   /** User-facing text that identifies the write in the "Couldn't sync" list. */
@@ -79,6 +81,21 @@ export function replayOutbox(confirmed: PlayerData, outbox: readonly OutboxEntry
   const sumPoints = ({ xpEvents }: RecordSet): number => sumBy(xpEventIds, (id) => xpEvents.get(id)?.points ?? 0);
   const xp = profile.xp + sumPoints(records) - sumPoints(confirmed.records);
   return { records, profile: xp === profile.xp ? profile : { ...profile, xp, tier: getTier(xp) } };
+}
+
+/** Whether a later entry of `outbox` sets everything that `entry` sets. */
+export function isSuperseded(entry: OutboxEntry, outbox: readonly OutboxEntry[]): boolean {
+  return outbox
+    .filter(({ recordKey, sequence }) => recordKey === entry.recordKey && sequence > entry.sequence)
+    .some(({ partKeys }) => !partKeys || (entry.partKeys && isSubset(partKeys, entry.partKeys)));
+}
+
+/** Whether `entry` has visible changes and `deletions` lists every record that they apply to. */
+export function changesOnlyDeletedRecords(entry: OutboxEntry, deletions: SyncPage['deletions']): boolean {
+  const changes = listEffectiveChanges(entry);
+  const isDeleted = (change: RecordChange): boolean =>
+    deletions.some(({ kind, id }) => kind === change.kind && id === getChangedId(change));
+  return changes.length > 0 && changes.every(isDeleted);
 }
 
 /** Whether the server rejected `entry` for a reason that Pro removes. */

@@ -1,4 +1,5 @@
 import { getLocalDate, isProActive, type Profile, type Session } from '@hoopfed/core';
+import { noop } from 'es-toolkit';
 
 import { ApiError, type ApiRequest } from '../services/api';
 import type { Services } from '../services/services';
@@ -8,15 +9,20 @@ import type { OutboxEntry, QueuedWrite } from './outbox';
 import type { RecordSet } from './recordSet';
 import { SyncEngine } from './syncEngine';
 
+const DELETION_KEY = 'isDeletionUnconfirmed';
+const PULL_FAILURE_MESSAGE = 'That’s saved, but this phone couldn’t load it yet. It shows up when you’re back online.';
+
 export type StoreServices = Pick<Services, 'api' | 'clock' | 'createId' | 'recordStorage' | 'photoStorage'>;
 
 /** The signed-in account's data and its connection to the server. Screens and actions use only this class. */
 export class PlayerStore {
   readonly session: Session;
   readonly services: StoreServices;
-  /** Per-account storage that sign-out clears. The keys `sync`, `records/*` and `outbox/*` are reserved. */
+  /** Per-account storage that sign-out clears. The keys `sync`, `records/*`, `outbox/*` and DELETION_KEY are reserved. */
   readonly storage: AccountStorage;
   readonly state: LocalStore['state'];
+  /** True from an account deletion without a reply until a later request shows that the account still exists. */
+  isDeletionUnconfirmed = false;
   private readonly localStore: LocalStore;
   private readonly syncEngine: SyncEngine;
   private readonly onUnauthorized: () => void;
@@ -31,9 +37,13 @@ export class PlayerStore {
     this.syncEngine = new SyncEngine(this.localStore, (request) => this.sendRequest(request), services.photoStorage);
   }
 
-  loadCache(): Promise<void> {
+  async loadCache(): Promise<void> {
     const { clock } = this.services;
-    return this.localStore.loadRecent(getLocalDate(clock.getNow(), clock.getTimeZone()));
+    const [[storedDeletionFlag]] = await Promise.all([
+      this.storage.readValues([DELETION_KEY]),
+      this.localStore.loadRecent(getLocalDate(clock.getNow(), clock.getTimeZone())),
+    ]);
+    this.isDeletionUnconfirmed = storedDeletionFlag === true;
   }
 
   /** Throws before onboarding has created the profile. */
@@ -53,9 +63,18 @@ export class PlayerStore {
     void this.sync();
   }
 
+  /** Also queues the record's later rejected writes, which may have failed only because `entry` did. */
   async retryEntry(entry: OutboxEntry): Promise<void> {
-    await this.localStore.setEntryStatus(entry, 'queued');
+    const retriedEntries = this.localStore
+      .listEntries('rejected')
+      .filter(({ recordKey, sequence }) => recordKey === entry.recordKey && sequence >= entry.sequence);
+    await Promise.all(retriedEntries.map((retriedEntry) => this.localStore.setEntryStatus(retriedEntry, 'queued')));
     void this.sync();
+  }
+
+  /** If `entry` sets a whole record, the edits that depend on it are dropped too. */
+  discardRejectedEntry(entry: OutboxEntry): Promise<void> {
+    return entry.partKeys ? this.localStore.removeEntries([entry]) : this.discardEntries(entry.recordKey);
   }
 
   /** Drops all outbox entries with `recordKey`, and their photos. */
@@ -70,9 +89,11 @@ export class PlayerStore {
 
   /** Sends an authenticated request at once, bypassing the outbox. */
   async sendRequest<Reply>(request: ApiRequest): Promise<Reply> {
+    const wasDeletionUnconfirmed = this.isDeletionUnconfirmed;
     try {
       const reply = await this.services.api.sendRequest<Reply>({ ...request, token: this.session.token });
       this.state.setState({ isOffline: false });
+      if (wasDeletionUnconfirmed) await this.clearDeletionFlag();
       return reply;
     } catch (error) {
       if (error instanceof ApiError) {
@@ -83,12 +104,29 @@ export class PlayerStore {
     }
   }
 
-  /** Performs a write that needs a connection. Queued records are sent before it, and its effect is pulled after it. */
+  /**
+   * Performs a write that needs a connection. Queued records are sent before it, and its effect is pulled after it.
+   * Rejects with a retryable `ApiError` if that pull fails.
+   */
   async sendAndSync<Reply>(request: ApiRequest): Promise<Reply> {
     if (this.localStore.listEntries('queued').length > 0) await this.syncEngine.syncRecords();
     const reply = await this.sendRequest<Reply>(request);
     await this.syncEngine.syncRecords();
+    if (this.state.getState().syncError) throw new ApiError(null, { code: 'network', message: PULL_FAILURE_MESSAGE });
     return reply;
+  }
+
+  /** A 401 after an unconfirmed attempt counts as success, because deletion revokes the session. */
+  async requestAccountDeletion(): Promise<void> {
+    // The app can be killed before the reply arrives. A full disk must not prevent the deletion.
+    await this.storage.writeValues({ [DELETION_KEY]: true }).catch(noop);
+    try {
+      await this.sendRequest({ method: 'DELETE', path: '/account' });
+    } catch (error) {
+      if (this.isDeletionUnconfirmed && error instanceof ApiError && error.status === 401) return;
+      this.isDeletionUnconfirmed = true;
+      throw error;
+    }
   }
 
   stopSync(): void {
@@ -99,5 +137,10 @@ export class PlayerStore {
     await this.localStore.removeEntries(this.state.getState().outbox);
     await this.storage.deleteAll();
     await this.services.photoStorage.clearImageCache();
+  }
+
+  private async clearDeletionFlag(): Promise<void> {
+    this.isDeletionUnconfirmed = false;
+    await this.storage.deleteKeys([DELETION_KEY]);
   }
 }

@@ -61,18 +61,24 @@ export class SessionStore {
     const playerStore: PlayerStore = new PlayerStore(
       session,
       this.services,
-      () => void this.closePlayerStore(playerStore, { email: session.email }),
+      () => void this.handleUnauthorized(playerStore),
     );
     await playerStore.loadCache();
     this.stopSync();
     this.state.setState({ playerStore, expiredAccount: null });
   }
 
+  private async handleUnauthorized(playerStore: PlayerStore): Promise<void> {
+    // A late 401 for an earlier session must not end the current one.
+    if (this.state.getState().playerStore !== playerStore) return;
+    if (playerStore.isDeletionUnconfirmed) await this.signOut(playerStore);
+    else await this.closePlayerStore(playerStore, { email: playerStore.session.email });
+  }
+
   private async closePlayerStore(
     playerStore: PlayerStore,
     expiredAccount: SessionState['expiredAccount'],
   ): Promise<void> {
-    // A late 401 for an earlier session must not end the current one.
     if (this.state.getState().playerStore !== playerStore) return;
     playerStore.stopSync();
     this.state.setState({ playerStore: null, expiredAccount });

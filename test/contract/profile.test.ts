@@ -44,6 +44,13 @@ describeContract('profile', (backend) => {
     expect((await player.request('PATCH', '/profile', { birthDate: '2000-06-01' })).status).toBe(400);
   });
 
+  test('an edit cannot move a minor’s 18th birthday to tomorrow', async () => {
+    const player = await createPlayer(backend, { birthDate: '2012-06-01' });
+    await player.request('PATCH', '/profile', { birthDate: '2009-01-14' });
+    backend.clock.advanceTime(DAY_MS);
+    expect((await player.request('PUT', '/leaderboard', { optIn: true })).body.code).toBe('adults_only');
+  });
+
   test('an edit that makes a minor opts out of the leaderboard', async () => {
     const player = await createPlayer(backend);
     await backend.setProfileFields(player.profile.id, { leaderboardOptIn: true });
@@ -71,5 +78,18 @@ describeContract('profile', (backend) => {
       (date) => getAthleteOnDate(date, athleteSnapshots, profile).weightKg,
     );
     expect(weights).toEqual([80, 90]);
+  });
+
+  test('the last weight applies after travel moves the local date back', async () => {
+    const player = await createPlayer(backend, { weightKg: 80, timeZone: 'Pacific/Auckland' });
+    await player.request('PATCH', '/profile', { weightKg: 90, timeZone: 'America/Los_Angeles' });
+    const { athleteSnapshots, profile } = await player.pullAll();
+    expect(getAthleteOnDate('2027-01-20', athleteSnapshots, profile).weightKg).toBe(90);
+  });
+
+  test('a weight change dated in the future applies from today', async () => {
+    const player = await createPlayer(backend, { weightKg: 80 });
+    await player.request('PATCH', '/profile', { weightKg: 90, changedAt: '2027-03-01T12:00:00Z' });
+    expect((await player.pullAll()).athleteSnapshots).toMatchObject([{ effectiveDate: '2027-01-13', weightKg: 90 }]);
   });
 });

@@ -7,13 +7,14 @@ import {
   getChargeDate,
   manualMealInputSchema,
   mealUpdateSchema,
+  parseInput,
   photoQuerySchema,
   resolveMealItems,
   scanInputSchema,
 } from '@hoopfed/core';
 
 import { normalizePhoto } from '../../server/src/reader/photo';
-import { getPlayer, parseBody, parseValue } from './requests';
+import { getPlayer, parseBody } from './requests';
 
 function checkScanAllowance(player, meal) {
   const chargeDate = getChargeDate(meal, player.profile.createdAt, player.clock.getNow());
@@ -44,7 +45,7 @@ export function addMealRoutes(app, state) {
   app.post('/meals', async (context) => {
     const player = getPlayer(state, context);
     const form = await context.req.parseBody();
-    const input = parseValue(scanInputSchema, form);
+    const input = parseInput(scanInputSchema, form);
     const images = await normalizePhoto(Buffer.from(await form.photo.arrayBuffer()));
     const baseMeal = player.findRecord('meals', input.id) ?? buildPendingMeal(input, player.profile.id);
     if (baseMeal.status === 'pending') checkScanAllowance(player, baseMeal);
@@ -86,7 +87,7 @@ export function addMealRoutes(app, state) {
   app.get('/meals/:id/photo', (context) => {
     const images = imagesByKey.get(getImageKey(getPlayer(state, context), context.req.param('id')));
     if (!images) throw createNotFoundError();
-    const { size } = parseValue(photoQuerySchema, context.req.query());
+    const { size } = parseInput(photoQuerySchema, context.req.query());
     return context.body(size === 'thumbnail' ? images.thumbnail : images.photo, 200, { 'Content-Type': 'image/jpeg' });
   });
 

@@ -1,9 +1,11 @@
 import {
+  addLocalDays,
   buildXpEvent,
   createDeletedError,
   createNotFoundError,
   getLocalDate,
   getTier,
+  getTrustedDate,
   isProActive,
   RECORD_KINDS,
   rescoreMealsOnDate,
@@ -81,8 +83,11 @@ export class MemoryPlayer {
     return { profile: this.profile, ...Object.fromEntries(RECORD_KINDS.map((kind) => [kind, this.listRecords(kind)])) };
   }
 
-  rescoreTodayMeals() {
-    const today = getLocalDate(this.clock.getNow(), this.profile.timeZone);
-    this.saveRecords('meals', rescoreMealsOnDate(today, this.getHistory()));
+  rescoreMeals(changedAt) {
+    const now = this.clock.getNow();
+    const today = getLocalDate(now, this.profile.timeZone);
+    for (let date = getTrustedDate(changedAt, this.profile, now); date <= today; date = addLocalDays(date, 1)) {
+      this.saveRecords('meals', rescoreMealsOnDate(date, this.getHistory()));
+    }
   }
 }

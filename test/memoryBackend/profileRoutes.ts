@@ -4,6 +4,7 @@ import {
   applyProfileUpdate,
   buildAthleteSnapshot,
   buildProfile,
+  getTrustedDate,
   profileInputSchema,
   profileUpdateSchema,
   requiresRescoring,
@@ -13,11 +14,10 @@ import { generateHandle } from '../../server/src/rank/handles';
 import { MemoryPlayer } from './player';
 import { getAccount, getPlayer, parseBody } from './requests';
 
-function saveAthleteSnapshot(player) {
+function saveAthleteSnapshot(player, changedAt) {
+  const changeDate = getTrustedDate(changedAt, player.profile, player.clock.getNow());
   const snapshots = player.listRecords('athleteSnapshots');
-  player.saveRecords('athleteSnapshots', [
-    buildAthleteSnapshot(player.profile, snapshots, randomUUID(), player.clock.getNow()),
-  ]);
+  player.saveRecords('athleteSnapshots', [buildAthleteSnapshot(player.profile, snapshots, randomUUID(), changeDate)]);
 }
 
 export function addProfileRoutes(app, state) {
@@ -32,12 +32,12 @@ export function addProfileRoutes(app, state) {
 
   app.patch('/profile', async (context) => {
     const player = getPlayer(state, context);
-    const update = await parseBody(context, profileUpdateSchema);
+    const { changedAt, ...update } = await parseBody(context, profileUpdateSchema);
     const previousProfile = player.profile;
     const profile = player.updateProfile(applyProfileUpdate(previousProfile, update, state.clock.getNow()));
     if (requiresRescoring(previousProfile, profile)) {
-      saveAthleteSnapshot(player);
-      player.rescoreTodayMeals();
+      saveAthleteSnapshot(player, changedAt);
+      player.rescoreMeals(changedAt);
     }
     return context.json(profile);
   });

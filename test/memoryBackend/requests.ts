@@ -1,15 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { createValidationError, DomainError } from '@hoopfed/core';
-
-export function parseValue(schema, value) {
-  const result = schema.safeParse(value);
-  if (!result.success) throw createValidationError(result.error);
-  return result.data;
-}
+import { createUnauthorizedError, DomainError, parseInput } from '@hoopfed/core';
 
 export async function parseBody(context, schema) {
-  return parseValue(schema, await context.req.json());
+  return parseInput(schema, await context.req.json());
 }
 
 export function createSession(state, account) {
@@ -24,7 +18,7 @@ export function getToken(context) {
 
 export function getAccount(state, context) {
   const account = state.accounts.get(state.accountIdsByToken.get(getToken(context)));
-  if (!account) throw new DomainError('unauthorized', 'Sign in again to continue.');
+  if (!account) throw createUnauthorizedError();
   return account;
 }
 

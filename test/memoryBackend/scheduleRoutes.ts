@@ -5,7 +5,7 @@ import { getPlayer, parseBody } from './requests';
 export function addScheduleRoutes(app, state) {
   app.on(['POST', 'PUT'], '/events', async (context) => {
     const player = getPlayer(state, context);
-    const { events: inputs } = await parseBody(context, eventBatchSchema);
+    const { events: inputs, changedAt } = await parseBody(context, eventBatchSchema);
     const events = inputs
       .filter((input) => !player.isDeleted('scheduleEvents', input.id))
       .map((input) => {
@@ -13,15 +13,15 @@ export function addScheduleRoutes(app, state) {
         return keptEvent ?? buildScheduleEvent(input, player.profile.id);
       });
     player.saveRecords('scheduleEvents', events);
-    player.rescoreTodayMeals();
+    player.rescoreMeals(changedAt);
     return context.json(events);
   });
 
   app.post('/events/delete', async (context) => {
     const player = getPlayer(state, context);
-    const { ids } = await parseBody(context, eventIdsSchema);
+    const { ids, changedAt } = await parseBody(context, eventIdsSchema);
     player.deleteRecords('scheduleEvents', ids);
-    player.rescoreTodayMeals();
+    player.rescoreMeals(changedAt);
     return context.body(null, 204);
   });
 }

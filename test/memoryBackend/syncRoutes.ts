@@ -1,11 +1,11 @@
-import { buildEmptySyncPage, RECORD_KINDS, syncQuerySchema } from '@hoopfed/core';
+import { buildEmptySyncPage, parseInput, RECORD_KINDS, syncQuerySchema } from '@hoopfed/core';
 
-import { getAccount, parseValue } from './requests';
+import { getAccount } from './requests';
 
 export function addSyncRoutes(app, state) {
   app.get('/sync', (context) => {
     const { player } = getAccount(state, context);
-    const { since } = parseValue(syncQuerySchema, context.req.query());
+    const { since } = parseInput(syncQuerySchema, context.req.query());
     const revision = player?.revision ?? 0;
     const page = { ...buildEmptySyncPage(revision), isReset: since > revision };
     if (!player || since === revision) return context.json(page);

@@ -29,7 +29,7 @@ function saveWeekUpdate(player, { plan, drills, changedDrills, deletedDrillIds }
   player.saveRecords('trainingPlans', [plan]);
   player.deleteRecords('drills', deletedDrillIds);
   player.saveRecords('drills', changedDrills);
-  player.rescoreTodayMeals();
+  player.rescoreMeals();
   return { ...plan, drills };
 }
 

@@ -3,6 +3,7 @@ import { beforeEach, expect, test, vi } from 'vitest';
 
 import { ApiError } from '@/services/api';
 import { deleteMeal, logManualMeal, queueScan } from '@/store/actions/meals';
+import { setLeaderboardOptIn } from '@/store/actions/rank';
 import { deleteWaterEntry, logWater } from '@/store/actions/water';
 
 import { launchApp } from '../support/launchApp';
@@ -129,6 +130,11 @@ test('a stalled photo upload does not delay other writes', async () => {
   await queueScan(store, 'file:///photo.jpg');
   await logWater(store, 500);
   await vi.waitFor(async () => expect(await sumServerMl()).toBe(500), { timeout: 60_000 });
+});
+
+test('an online write whose effect cannot be pulled is not reported as shown', async () => {
+  failRequests((request) => request.path.startsWith('/sync'), 503);
+  await expect(setLeaderboardOptIn(store, true)).rejects.toThrow('saved, but');
 });
 
 test('Two phones: offline water merges and a deleted meal stays deleted', async () => {

@@ -13,25 +13,14 @@ import { TEST_TIME_ZONE } from '../support/fakes';
 import { launchApp } from '../support/launchApp';
 import { createPhone } from '../support/phone';
 import { createPlayer } from '../support/player';
+import { EVENING_GAME_FORM } from '../support/schedule';
 import { setUpBackend } from '../support/suites';
-
-const EVENING_GAME = {
-  type: 'game',
-  date: '2027-01-13',
-  time: '19:00',
-  opponent: 'Northside',
-  title: '',
-  location: '',
-  isWeekly: false,
-  repeatDayIndexes: [2],
-  repeatUntil: '2027-01-27',
-};
 
 const backend = setUpBackend();
 let player, phone, store, sessionStore;
 
 const listRecords = (kind) => [...store.getRecords()[kind].values()];
-const addGame = (fields, getId = () => randomUUID()) => createEvents(store, { ...EVENING_GAME, ...fields }, getId);
+const addGame = (fields, getId = () => randomUUID()) => createEvents(store, { ...EVENING_GAME_FORM, ...fields }, getId);
 const editEvent = (event, fields) =>
   updateEvents(store, [event], { ...getEventDetails(event, TEST_TIME_ZONE), ...fields });
 

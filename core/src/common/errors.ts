@@ -62,6 +62,17 @@ export function createValidationError({ issues }: z.core.$ZodError): DomainError
   return new DomainError('invalid_request', issues[0].message, { fieldErrors });
 }
 
+/** Throws `invalid_request` if `value` does not match `schema`. */
+export function parseInput<Output>(schema: z.ZodType<Output>, value: unknown): Output {
+  const result = schema.safeParse(value);
+  if (!result.success) throw createValidationError(result.error);
+  return result.data;
+}
+
+export function createUnauthorizedError(): DomainError {
+  return new DomainError('unauthorized', 'Sign in again to continue.');
+}
+
 export function createNotFoundError(): DomainError {
   return new DomainError('not_found', 'We couldn’t find that.');
 }

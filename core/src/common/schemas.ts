@@ -20,6 +20,9 @@ export const instantSchema = z.iso
   .regex(SUPPORTED_YEAR_PATTERN, UNSUPPORTED_YEAR_MESSAGE)
   .overwrite((value) => new Date(value).toISOString());
 
+/** `changedAt` is when the player made a change that was queued. It defaults to the time of the request. */
+export const queuedChangeSchema = z.object({ changedAt: instantSchema.optional() });
+
 export const timeZoneSchema = z
   .string()
   .regex(TIME_ZONE_NAME_PATTERN, { error: 'Unknown time zone.', abort: true })

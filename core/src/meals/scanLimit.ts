@@ -1,20 +1,16 @@
-import { countDaysBetween, DomainError, getLocalDate, type Instant, type LocalDate } from '../common';
+import { DomainError, type Instant, type LocalDate } from '../common';
+import { getTrustedDate } from '../profile';
 import type { ScanInput } from './schema';
 
 export const FREE_SCANS_PER_DAY = 2;
-const MAX_BACKDATED_DAYS = 7;
 
-/** Returns the day of capture, or today for a capture in the future, over 7 days old or before `profileCreatedAt`. */
+/** Returns the day of capture in the capture's time zone, or today if `getTrustedDate` rejects that day. */
 export function getChargeDate(
   { takenAt, timeZone }: Omit<ScanInput, 'id'>,
   profileCreatedAt: Instant,
   now: Date,
 ): LocalDate {
-  const today = getLocalDate(now, timeZone);
-  const captureDate = getLocalDate(takenAt, timeZone);
-  const ageDays = countDaysBetween(captureDate, today);
-  const isPlausible = ageDays >= 0 && ageDays <= MAX_BACKDATED_DAYS && takenAt >= profileCreatedAt;
-  return isPlausible ? captureDate : today;
+  return getTrustedDate(takenAt, { timeZone, createdAt: profileCreatedAt }, now);
 }
 
 export function assertScanAllowed(usedScanCount: number, isPro: boolean): void {

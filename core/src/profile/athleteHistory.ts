@@ -1,6 +1,6 @@
 import { isEqual, pick, sortBy } from 'es-toolkit';
 
-import { getLocalDate, type LocalDate } from '../common';
+import type { LocalDate } from '../common';
 import type { Athlete, AthleteSnapshot, Profile } from './schema';
 
 export function pickAthlete(source: Athlete): Athlete {
@@ -14,16 +14,20 @@ export function getAthleteOnDate(date: LocalDate, snapshots: readonly AthleteSna
   return pickAthlete(effectiveSnapshot ?? orderedSnapshots[0] ?? current);
 }
 
-/** Builds today's snapshot. It reuses the id of a stored snapshot for today, and takes `newId` otherwise. */
+/**
+ * Builds the snapshot that applies from `changeDate`. If the latest stored snapshot is not older than that date, as
+ * after westward travel, the result replaces it, so that the last edit stays in force.
+ */
 export function buildAthleteSnapshot(
   profile: Profile,
   snapshots: readonly AthleteSnapshot[],
   newId: string,
-  now: Date,
+  changeDate: LocalDate,
 ): AthleteSnapshot {
-  const effectiveDate = getLocalDate(now, profile.timeZone);
-  const id = snapshots.find((snapshot) => snapshot.effectiveDate === effectiveDate)?.id ?? newId;
-  return { ...pickAthlete(profile), id, profileId: profile.id, effectiveDate };
+  const athlete = pickAthlete(profile);
+  const latestSnapshot = sortBy(snapshots, ['effectiveDate']).at(-1);
+  if (latestSnapshot && latestSnapshot.effectiveDate >= changeDate) return { ...latestSnapshot, ...athlete };
+  return { ...athlete, id: newId, profileId: profile.id, effectiveDate: changeDate };
 }
 
 /** Whether a profile edit changes an input of the score or the tip. */

@@ -3,5 +3,6 @@ export * from './archetype';
 export * from './athleteHistory';
 export * from './labels';
 export * from './schema';
+export * from './trustedDate';
 export * from './units';
 export * from './update';

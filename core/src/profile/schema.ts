@@ -1,7 +1,15 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
-import { dayIndexSchema, idSchema, instantSchema, LIMITS, localDateSchema, timeZoneSchema } from '../common';
+import {
+  dayIndexSchema,
+  idSchema,
+  instantSchema,
+  LIMITS,
+  localDateSchema,
+  queuedChangeSchema,
+  timeZoneSchema,
+} from '../common';
 import { dietaryNeedSchema } from '../foods';
 
 export const POSITIONS = ['PG', 'SG', 'SF', 'PF', 'C'] as const;
@@ -43,8 +51,8 @@ export const profileInputSchema = editableProfileSchema.extend({
 });
 export type ProfileInput = z.infer<typeof profileInputSchema>;
 
-export const profileUpdateSchema = editableProfileSchema.partial();
-export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
+export const profileUpdateSchema = editableProfileSchema.partial().extend(queuedChangeSchema.shape);
+export type ProfileUpdate = Partial<z.infer<typeof editableProfileSchema>>;
 
 export const profileSchema = editableProfileSchema.extend({
   id: idSchema,

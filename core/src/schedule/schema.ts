@@ -1,6 +1,15 @@
 import { z } from 'zod';
 
-import { getLocalDate, idSchema, instantSchema, LIMITS, localDateSchema, textSchema, timeZoneSchema } from '../common';
+import {
+  getLocalDate,
+  idSchema,
+  instantSchema,
+  LIMITS,
+  localDateSchema,
+  queuedChangeSchema,
+  textSchema,
+  timeZoneSchema,
+} from '../common';
 
 export const eventTypeSchema = z.enum(['game', 'practice']);
 export type EventType = z.infer<typeof eventTypeSchema>;
@@ -18,8 +27,12 @@ export const eventInputSchema = z.object({
 });
 export type EventInput = z.infer<typeof eventInputSchema>;
 
-export const eventBatchSchema = z.object({ events: z.array(eventInputSchema).min(1).max(LIMITS.eventsPerRequest) });
-export const eventIdsSchema = z.object({ ids: z.array(idSchema).min(1).max(LIMITS.eventsPerRequest) });
+export const eventBatchSchema = queuedChangeSchema.extend({
+  events: z.array(eventInputSchema).min(1).max(LIMITS.eventsPerRequest),
+});
+export type EventBatch = z.infer<typeof eventBatchSchema>;
+
+export const eventIdsSchema = queuedChangeSchema.extend({ ids: z.array(idSchema).min(1).max(LIMITS.eventsPerRequest) });
 
 export const scheduleEventSchema = eventInputSchema.extend({ profileId: idSchema, localDate: localDateSchema });
 export type ScheduleEvent = z.infer<typeof scheduleEventSchema>;

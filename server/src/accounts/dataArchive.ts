@@ -1,9 +1,15 @@
-import { getRecordDate, type Meal, RECORD_KINDS, type RecordKind, type RecordLists } from '@hoopfed/core';
+import {
+  createUnauthorizedError,
+  getRecordDate,
+  type Meal,
+  RECORD_KINDS,
+  type RecordKind,
+  type RecordLists,
+} from '@hoopfed/core';
 import { makeZip } from 'client-zip';
 import { kebabCase, pick, sortBy } from 'es-toolkit';
 
 import type { AppDependencies } from '../dependencies';
-import { createUnauthorizedError } from '../http/authentication';
 import { findMealPhoto } from '../meals/photos';
 import type { PlayerScope } from '../sync/playerTransaction';
 import { readChanges } from '../sync/queries';

@@ -1,4 +1,4 @@
-import { DomainError } from '@hoopfed/core';
+import { createUnauthorizedError, DomainError } from '@hoopfed/core';
 import type { Context, MiddlewareHandler } from 'hono';
 
 import { resumeSession } from '../accounts/sessions';
@@ -6,10 +6,6 @@ import type { AppDependencies } from '../dependencies';
 import type { AppEnvironment } from './router';
 
 const BEARER_PATTERN = /^Bearer (\S+)$/i;
-
-export function createUnauthorizedError(): DomainError {
-  return new DomainError('unauthorized', 'Sign in again to continue.');
-}
 
 export function getBearerToken(context: Context): string | undefined {
   return context.req.header('Authorization')?.match(BEARER_PATTERN)?.[1];

@@ -1,4 +1,12 @@
-import { addLocalDays, getLocalDate, type LocalDate, type PlayerHistory, rescoreMealsOnDate } from '@hoopfed/core';
+import {
+  addLocalDays,
+  getLocalDate,
+  getTrustedDate,
+  type Instant,
+  type LocalDate,
+  type PlayerHistory,
+  rescoreMealsOnDate,
+} from '@hoopfed/core';
 import { differenceWith, isEqual } from 'es-toolkit';
 
 import type { PlayerTransaction } from '../sync/playerTransaction';
@@ -21,9 +29,15 @@ export async function loadPlayerHistory(
   };
 }
 
-/** Call after a change to the schedule, the drill plan or the profile. Meals of earlier days keep their scores. */
-export async function rescoreTodayMeals(transaction: PlayerTransaction): Promise<void> {
-  const today = getLocalDate(transaction.now, transaction.profile.timeZone);
-  const history = await loadPlayerHistory(transaction, today);
-  await saveRecords(transaction, 'meals', differenceWith(rescoreMealsOnDate(today, history), history.meals, isEqual));
+/**
+ * Call after a change to the schedule, the drill plan or the profile. Meals before the day of `changedAt`, which
+ * defaults to today, keep their scores.
+ */
+export async function rescoreMeals(transaction: PlayerTransaction, changedAt?: Instant): Promise<void> {
+  const { profile, now } = transaction;
+  const today = getLocalDate(now, profile.timeZone);
+  for (let date = getTrustedDate(changedAt, profile, now); date <= today; date = addLocalDays(date, 1)) {
+    const history = await loadPlayerHistory(transaction, date);
+    await saveRecords(transaction, 'meals', differenceWith(rescoreMealsOnDate(date, history), history.meals, isEqual));
+  }
 }

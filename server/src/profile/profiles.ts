@@ -4,6 +4,8 @@ import {
   applyProfileUpdate,
   buildAthleteSnapshot,
   buildProfile,
+  getTrustedDate,
+  type Instant,
   type Profile,
   type ProfileInput,
   type ProfileUpdate,
@@ -12,16 +14,17 @@ import {
 
 import { runTransaction } from '../database/pool';
 import type { AppDependencies } from '../dependencies';
-import { rescoreTodayMeals } from '../meals/history';
+import { rescoreMeals } from '../meals/history';
 import { generateHandle } from '../rank/handles';
 import { lockPlayer, type PlayerTransaction, updateProfile } from '../sync/playerTransaction';
 import { listRecords, saveRecords } from '../sync/records';
 import { findProfileId, insertProfile } from './queries';
 
-async function saveAthleteSnapshot(transaction: PlayerTransaction): Promise<void> {
+async function saveAthleteSnapshot(transaction: PlayerTransaction, changedAt?: Instant): Promise<void> {
+  const { profile, now } = transaction;
   const snapshots = await listRecords(transaction, 'athleteSnapshots');
   await saveRecords(transaction, 'athleteSnapshots', [
-    buildAthleteSnapshot(transaction.profile, snapshots, randomUUID(), transaction.now),
+    buildAthleteSnapshot(profile, snapshots, randomUUID(), getTrustedDate(changedAt, profile, now)),
   ]);
 }
 
@@ -48,12 +51,16 @@ export function createProfile(
   });
 }
 
-export async function editProfile(transaction: PlayerTransaction, update: ProfileUpdate): Promise<Profile> {
+export async function editProfile(
+  transaction: PlayerTransaction,
+  update: ProfileUpdate,
+  changedAt?: Instant,
+): Promise<Profile> {
   const previousProfile = transaction.profile;
   const profile = await updateProfile(transaction, applyProfileUpdate(previousProfile, update, transaction.now));
   if (requiresRescoring(previousProfile, profile)) {
-    await saveAthleteSnapshot(transaction);
-    await rescoreTodayMeals(transaction);
+    await saveAthleteSnapshot(transaction, changedAt);
+    await rescoreMeals(transaction, changedAt);
   }
   return profile;
 }

@@ -1,8 +1,7 @@
-import { isProActive, type Profile, profileSchema } from '@hoopfed/core';
+import { createUnauthorizedError, isProActive, type Profile, profileSchema } from '@hoopfed/core';
 
 import { buildJsonObjectSql, convertToRow, quoteColumn } from '../database/columns';
 import { type Queryable, queryFirstRow, queryRows } from '../database/pool';
-import { createUnauthorizedError } from '../http/authentication';
 
 export type StoredProfile = Omit<Profile, 'isPro'>;
 

@@ -34,8 +34,9 @@ export function createProfileRoutes(dependencies: AppDependencies): Router {
       responses: defineJsonResponses(profileSchema),
     }),
     async (context) => {
+      const { changedAt, ...update } = context.req.valid('json');
       const profile = await runPlayerTransaction(dependencies, context.get('profileId'), (transaction) =>
-        editProfile(transaction, context.req.valid('json')),
+        editProfile(transaction, update, changedAt),
       );
       return context.json(profile, 200);
     },

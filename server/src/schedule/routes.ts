@@ -1,25 +1,25 @@
 import { createRoute } from '@hono/zod-openapi';
 import {
   buildScheduleEvent,
+  type EventBatch,
   eventBatchSchema,
   eventIdsSchema,
-  type EventInput,
-  scheduleEventSchema,
   type ScheduleEvent,
+  scheduleEventSchema,
 } from '@hoopfed/core';
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { AppDependencies } from '../dependencies';
 import { createRouter, defineJsonBody, defineJsonResponses, EMPTY_RESPONSES, type Router } from '../http/router';
-import { rescoreTodayMeals } from '../meals/history';
+import { rescoreMeals } from '../meals/history';
 import { type PlayerTransaction, runPlayerTransaction } from '../sync/playerTransaction';
 import { deleteRecords, listDeletedIds, listRecords, saveRecords } from '../sync/records';
 
 /** Skips deleted ids. In `create` mode it also skips stored ids, so that a retry overwrites no later edit. */
 async function saveEvents(
   transaction: PlayerTransaction,
-  inputs: EventInput[],
+  { events: inputs, changedAt }: EventBatch,
   mode: 'create' | 'replace',
 ): Promise<ScheduleEvent[]> {
   const ids = inputs.map((input) => input.id);
@@ -30,7 +30,7 @@ async function saveEvents(
     .filter((input) => !skippedIds.has(input.id))
     .map((input) => buildScheduleEvent(input, transaction.profileId));
   await saveRecords(transaction, 'scheduleEvents', savedEvents);
-  await rescoreTodayMeals(transaction);
+  await rescoreMeals(transaction, changedAt);
   return [...keptEvents, ...savedEvents];
 }
 
@@ -47,7 +47,7 @@ export function createScheduleRoutes(dependencies: AppDependencies): Router {
     }),
     async (context) => {
       const events = await runPlayerTransaction(dependencies, context.get('profileId'), (transaction) =>
-        saveEvents(transaction, context.req.valid('json').events, 'create'),
+        saveEvents(transaction, context.req.valid('json'), 'create'),
       );
       return context.json(events, 200);
     },
@@ -63,7 +63,7 @@ export function createScheduleRoutes(dependencies: AppDependencies): Router {
     }),
     async (context) => {
       const events = await runPlayerTransaction(dependencies, context.get('profileId'), (transaction) =>
-        saveEvents(transaction, context.req.valid('json').events, 'replace'),
+        saveEvents(transaction, context.req.valid('json'), 'replace'),
       );
       return context.json(events, 200);
     },
@@ -78,9 +78,10 @@ export function createScheduleRoutes(dependencies: AppDependencies): Router {
       responses: EMPTY_RESPONSES,
     }),
     async (context) => {
+      const { ids, changedAt } = context.req.valid('json');
       await runPlayerTransaction(dependencies, context.get('profileId'), async (transaction) => {
-        await deleteRecords(transaction, 'scheduleEvents', context.req.valid('json').ids);
-        await rescoreTodayMeals(transaction);
+        await deleteRecords(transaction, 'scheduleEvents', ids);
+        await rescoreMeals(transaction, changedAt);
       });
       return context.body(null, 204);
     },

@@ -1,8 +1,7 @@
-import type { Profile } from '@hoopfed/core';
+import { createUnauthorizedError, type Profile } from '@hoopfed/core';
 
 import { type Queryable, queryFirstRow, runTransaction } from '../database/pool';
 import type { AppDependencies } from '../dependencies';
-import { createUnauthorizedError } from '../http/authentication';
 import { addProStatus, PROFILE_JSON_SQL, type StoredProfile, updateProfileRow } from '../profile/queries';
 
 /** Restricts record queries to one player's rows. */

@@ -1,7 +1,6 @@
-import { RECORD_KINDS, type SyncPage } from '@hoopfed/core';
+import { createUnauthorizedError, RECORD_KINDS, type SyncPage } from '@hoopfed/core';
 
 import { queryFirstRow } from '../database/pool';
-import { createUnauthorizedError } from '../http/authentication';
 import { addProStatus, PROFILE_JSON_SQL, type StoredProfile } from '../profile/queries';
 import type { PlayerScope } from './playerTransaction';
 import { RECORD_TABLES } from './recordTables';

@@ -12,7 +12,7 @@ import {
 import { isEqual } from 'es-toolkit';
 
 import type { AppDependencies } from '../dependencies';
-import { rescoreTodayMeals } from '../meals/history';
+import { rescoreMeals } from '../meals/history';
 import { getProfile } from '../profile/queries';
 import { type PlayerScope, type PlayerTransaction, runPlayerTransaction } from '../sync/playerTransaction';
 import { deleteRecords, getRecord, listRecords, listRecordsBetween, saveRecords } from '../sync/records';
@@ -47,7 +47,7 @@ export async function saveWeekUpdate(transaction: PlayerTransaction, update: Wee
   await saveRecords(transaction, 'trainingPlans', [update.plan]);
   await deleteRecords(transaction, 'drills', update.deletedDrillIds);
   await saveRecords(transaction, 'drills', update.changedDrills);
-  await rescoreTodayMeals(transaction);
+  await rescoreMeals(transaction);
   return { ...update.plan, drills: update.drills };
 }
 

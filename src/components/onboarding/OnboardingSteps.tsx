@@ -15,7 +15,7 @@ import { Banner, Button, FieldError, Screen } from '@/components/ui';
 import { formatError } from '@/format';
 import { useToday } from '@/hooks/useClock';
 import { createProfile, type OnboardingAnswers } from '@/store/actions/profile';
-import { usePlayerState, usePlayerStore } from '@/store/hooks';
+import { usePlayerStore } from '@/store/hooks';
 import { SPACING } from '@/theme';
 
 import { DisclaimerCheckbox } from './DisclaimerStep';
@@ -35,7 +35,6 @@ const EMPTY_VALUES = {
 export function OnboardingSteps(): ReactElement {
   const store = usePlayerStore();
   const today = useToday();
-  const syncError = usePlayerState((state) => state.syncError);
   const scrollRef = useRef<ScrollView>(null);
   const [stepIndex, setStepIndex] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -49,8 +48,6 @@ export function OnboardingSteps(): ReactElement {
 
   const step = ONBOARDING_STEPS[stepIndex];
   const isLastStep = stepIndex === ONBOARDING_STEPS.length - 1;
-  // The profile reaches the store only through the pull that follows its creation, and that pull can fail too.
-  const errorMessage = creation.isError ? formatError(creation.error) : creation.isSuccess && syncError;
   const openPreviousStep = stepIndex > 0 ? () => openStep(stepIndex - 1) : undefined;
   useAndroidBack(openPreviousStep);
 
@@ -85,9 +82,9 @@ export function OnboardingSteps(): ReactElement {
         cover={<StepHeader stepIndex={stepIndex} onHeightChange={setHeaderHeight} />}
         footer={
           <>
-            {isLastStep && errorMessage ? (
-              <Banner tone="error" icon="alert-circle-outline" message={errorMessage} />
-            ) : null}
+            {isLastStep && creation.isError && (
+              <Banner tone="error" icon="alert-circle-outline" message={formatError(creation.error)} />
+            )}
             {isLastStep && <DisclaimerCheckbox />}
             {!step.hasInlineErrors && <FieldError message={errors[step.fieldNames[0]]?.message} />}
             <Button

@@ -25,7 +25,7 @@ export function RejectedEntryCard({ entry }: { entry: OutboxEntry }): ReactEleme
       confirmTitle: 'Discard',
       isDestructive: true,
     });
-    if (isConfirmed) await store.discardEntries(entry.recordKey).catch(showErrorToast);
+    if (isConfirmed) await store.discardRejectedEntry(entry).catch(showErrorToast);
   }
 
   return (

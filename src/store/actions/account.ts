@@ -70,6 +70,6 @@ export async function exportAccountData(store: PlayerStore, sharing: Sharing): P
 }
 
 export async function deleteAccount(store: PlayerStore, sessionStore: SessionStore): Promise<void> {
-  await store.sendRequest({ method: 'DELETE', path: '/account' });
+  await store.requestAccountDeletion();
   await sessionStore.signOut(store);
 }

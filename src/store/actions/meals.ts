@@ -3,7 +3,6 @@ import {
   buildPendingMeal,
   buildXpEvent,
   createNotFoundError,
-  createValidationError,
   formatMealTitle,
   getChargeDate,
   getLocalDate,
@@ -13,9 +12,9 @@ import {
   type MealItem,
   type MealSlot,
   mealUpdateSchema,
+  parseInput,
 } from '@hoopfed/core';
 import { Mutex, omit, pick } from 'es-toolkit';
-import type { z } from 'zod';
 
 import { StorageWriteError } from '../accountStorage';
 import type { OutboxEntry, QueuedWrite, RecordChange } from '../outbox';
@@ -35,15 +34,9 @@ interface ManualMeal {
 /** An edit reads the meal and enqueues asynchronously, so concurrent edits would overwrite each other. */
 const editMutexes = new WeakMap<PlayerStore, Mutex>();
 
-/** Differs from the meal's own key, because a new write removes the rejected entries of its key and their photos. */
+/** Differs from the meal's own key, so that an edit of the meal never supersedes a rejected photo. */
 export function getPhotoRecordKey(mealId: string): string {
   return `photo/${mealId}`;
-}
-
-function parseRequestBody<Body>(schema: z.ZodType<Body>, value: unknown): Body {
-  const result = schema.safeParse(value);
-  if (!result.success) throw createValidationError(result.error);
-  return result.data;
 }
 
 function buildNewMeal(store: PlayerStore, id = store.services.createId()): Meal {
@@ -73,7 +66,7 @@ function buildCreateWrite(store: PlayerStore, meal: Meal): QueuedWrite {
     request: {
       method: 'POST',
       path: MANUAL_MEAL_PATH,
-      body: parseRequestBody(manualMealInputSchema, { ...meal, slot: meal.slot ?? undefined }),
+      body: parseInput(manualMealInputSchema, { ...meal, slot: meal.slot ?? undefined }),
     },
     recordKey: meal.id,
     changes: [
@@ -88,9 +81,11 @@ function buildCreateWrite(store: PlayerStore, meal: Meal): QueuedWrite {
 }
 
 function buildPatchWrite(meal: Meal, change: MealChange): QueuedWrite {
+  const body = parseInput(mealUpdateSchema, change);
   return {
-    request: { method: 'PATCH', path: `/meals/${meal.id}`, body: parseRequestBody(mealUpdateSchema, change) },
+    request: { method: 'PATCH', path: `/meals/${meal.id}`, body },
     recordKey: meal.id,
+    partKeys: Object.keys(body),
     changes: [buildMealUpdate(meal)],
     label: `Meal change: ${formatMealTitle(meal)}`,
     fixPath: `/meals/${meal.id}`,
@@ -99,6 +94,18 @@ function buildPatchWrite(meal: Meal, change: MealChange): QueuedWrite {
 
 function isRejectedCreate({ recordKey, status, request }: OutboxEntry, mealId: string): boolean {
   return recordKey === mealId && status === 'rejected' && request.path === MANUAL_MEAL_PATH;
+}
+
+/** A meal that the server has not scored is created. The create keeps `takenAt`, which selects the day of the charge. */
+async function enqueueMealChange(store: PlayerStore, meal: Meal, change: MealChange): Promise<void> {
+  const hasRejectedCreate = store.state.getState().outbox.some((entry) => isRejectedCreate(entry, meal.id));
+  const requiresCreate = meal.status !== 'scored' || hasRejectedCreate;
+  if (requiresCreate) {
+    await store.enqueueWrite(buildCreateWrite(store, buildChangedMeal(store, meal, omit(change, ['takenAt']))));
+  }
+  if (!requiresCreate || change.takenAt) {
+    await store.enqueueWrite(buildPatchWrite(buildChangedMeal(store, meal, change), change));
+  }
 }
 
 /** Queues the JPEG at `photoUri` as a pending meal, and resolves with the meal's id. */
@@ -149,13 +156,7 @@ export async function editMeal(
   try {
     const meal = store.getRecords().meals.get(mealId);
     if (!meal) throw createNotFoundError();
-    const resolvedChange = typeof change === 'function' ? change(meal) : change;
-    const changedMeal = buildChangedMeal(store, meal, resolvedChange);
-    const hasRejectedCreate = store.state.getState().outbox.some((entry) => isRejectedCreate(entry, mealId));
-    const isPatchable = meal.status === 'scored' && !hasRejectedCreate;
-    await store.enqueueWrite(
-      isPatchable ? buildPatchWrite(changedMeal, resolvedChange) : buildCreateWrite(store, changedMeal),
-    );
+    await enqueueMealChange(store, meal, typeof change === 'function' ? change(meal) : change);
   } finally {
     mutex.release();
   }

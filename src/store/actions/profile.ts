@@ -1,6 +1,7 @@
 import {
   applyProfileUpdate,
   buildAthleteSnapshot,
+  getLocalDate,
   type Profile,
   type ProfileInput,
   type ProfileUpdate,
@@ -9,16 +10,21 @@ import {
 
 import type { RecordChange } from '../outbox';
 import type { PlayerStore } from '../playerStore';
+import { mergeRecords } from '../recordSet';
+import { buildRescoreChanges } from './rescoring';
 
 export type OnboardingAnswers = Omit<ProfileInput, 'timeZone' | 'remindersEnabled'>;
 
-function buildSnapshotChanges(store: PlayerStore, profile: Profile): RecordChange[] {
-  const { clock, createId } = store.services;
-  const snapshots = [...store.getRecords().athleteSnapshots.values()];
-  const snapshot = buildAthleteSnapshot(profile, snapshots, createId(), clock.getNow());
+/** Returns today's athlete snapshot and the re-scored meals that follow from it. */
+function buildScoringChanges(store: PlayerStore, profile: Profile, now: Date): RecordChange[] {
+  const records = store.getRecords();
+  const snapshots = [...records.athleteSnapshots.values()];
+  const today = getLocalDate(now, profile.timeZone);
+  const snapshot = buildAthleteSnapshot(profile, snapshots, store.services.createId(), today);
   return [
     { type: 'insert', kind: 'athleteSnapshots', record: snapshot },
     { type: 'update', kind: 'athleteSnapshots', id: snapshot.id, fields: snapshot },
+    ...buildRescoreChanges(profile, mergeRecords(records, { athleteSnapshots: [snapshot] }), now),
   ];
 }
 
@@ -30,11 +36,13 @@ export function createProfile(store: PlayerStore, answers: OnboardingAnswers): P
 /** Rejects with a `DomainError` for an invalid birth date. Pass only the changed fields. */
 export async function updateProfile(store: PlayerStore, update: ProfileUpdate): Promise<void> {
   const previousProfile = store.getProfile();
-  const profile = applyProfileUpdate(previousProfile, update, store.services.clock.getNow());
+  const now = store.services.clock.getNow();
+  const profile = applyProfileUpdate(previousProfile, update, now);
   await store.enqueueWrite({
-    request: { method: 'PATCH', path: '/profile', body: update },
+    request: { method: 'PATCH', path: '/profile', body: { ...update, changedAt: now.toISOString() } },
     recordKey: 'profile',
-    changes: requiresRescoring(previousProfile, profile) ? buildSnapshotChanges(store, profile) : [],
+    partKeys: Object.keys(update),
+    changes: requiresRescoring(previousProfile, profile) ? buildScoringChanges(store, profile, now) : [],
     profileChanges: { ...update, archetype: profile.archetype, leaderboardOptIn: profile.leaderboardOptIn },
     label: 'Profile change',
     fixPath: '/settings/profile',

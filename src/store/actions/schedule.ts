@@ -7,7 +7,6 @@ import {
   type EventInput,
   getLocalDate,
   type LocalDate,
-  rescoreMealsOnDate,
   type ScheduleEvent,
 } from '@hoopfed/core';
 import { sortBy } from 'es-toolkit';
@@ -15,8 +14,8 @@ import { sortBy } from 'es-toolkit';
 import { formatDate } from '../../format';
 import type { RecordChange } from '../outbox';
 import type { PlayerStore } from '../playerStore';
-import { mergeRecords, type RecordSet } from '../recordSet';
-import { selectPlayerHistory } from '../selectors';
+import { mergeRecords } from '../recordSet';
+import { buildRescoreChanges } from './rescoring';
 
 /** All events of a series share a key, so that its writes are sent in order. */
 function getRecordKey(event: ScheduleEvent): string {
@@ -28,32 +27,21 @@ function describeEvents([firstEvent, ...laterEvents]: readonly ScheduleEvent[]):
   return laterEvents.length > 0 ? `${description} and ${laterEvents.length} more` : description;
 }
 
-/** Re-scores today's meals against `records`, as the server does after a schedule change. */
-function buildRescoreChanges(store: PlayerStore, records: RecordSet): RecordChange[] {
-  const profile = store.getProfile();
-  const today = getLocalDate(store.services.clock.getNow(), profile.timeZone);
-  const meals = rescoreMealsOnDate(today, selectPlayerHistory(profile, records, today));
-  return meals.map(({ id, context, fuelScore, tip }) => ({
-    type: 'update',
-    kind: 'meals',
-    id,
-    fields: { context, fuelScore, tip },
-  }));
-}
-
 function saveEvents(store: PlayerStore, method: 'POST' | 'PUT', inputs: EventInput[]): Promise<void> {
-  const profileId = store.getProfile().id;
-  const events = inputs.map((input) => buildScheduleEvent(input, profileId));
-  const eventChanges = events.map((event): RecordChange =>
-    method === 'POST'
-      ? { type: 'insert', kind: 'scheduleEvents', record: event }
-      : { type: 'update', kind: 'scheduleEvents', id: event.id, fields: event },
-  );
+  const profile = store.getProfile();
+  const now = store.services.clock.getNow();
+  const events = inputs.map((input) => buildScheduleEvent(input, profile.id));
+  // An edit carries the insert too, because it may supersede a create that the server rejected.
+  const eventChanges = events.flatMap((event): RecordChange[] => [
+    { type: 'insert', kind: 'scheduleEvents', record: event },
+    { type: 'update', kind: 'scheduleEvents', id: event.id, fields: event },
+  ]);
   const changedRecords = mergeRecords(store.getRecords(), { scheduleEvents: events });
   return store.enqueueWrite({
-    request: { method, path: '/events', body: { events: inputs } },
+    request: { method, path: '/events', body: { events: inputs, changedAt: now.toISOString() } },
     recordKey: getRecordKey(events[0]),
-    changes: [...eventChanges, ...buildRescoreChanges(store, changedRecords)],
+    partKeys: events.map((event) => event.id),
+    changes: [...eventChanges, ...buildRescoreChanges(profile, changedRecords, now)],
     label: describeEvents(events),
     fixPath: `/events/${events[0].id}`,
   });
@@ -83,13 +71,15 @@ export function updateEvents(
 
 /** `events` is one event or several occurrences of one series. */
 export function deleteEvents(store: PlayerStore, events: readonly ScheduleEvent[]): Promise<void> {
+  const now = store.services.clock.getNow();
   const ids = events.map((event) => event.id);
   const deletions = ids.map((id) => ({ type: 'delete', kind: 'scheduleEvents', id }) as const);
   const changedRecords = mergeRecords(store.getRecords(), {}, deletions);
   return store.enqueueWrite({
-    request: { method: 'POST', path: '/events/delete', body: { ids } },
+    request: { method: 'POST', path: '/events/delete', body: { ids, changedAt: now.toISOString() } },
     recordKey: getRecordKey(events[0]),
-    changes: [...deletions, ...buildRescoreChanges(store, changedRecords)],
+    partKeys: ids,
+    changes: [...deletions, ...buildRescoreChanges(store.getProfile(), changedRecords, now)],
     label: `Delete ${describeEvents(events)}`,
   });
 }
