@@ -1,8 +1,15 @@
-import { LEVELS, POSITIONS, SESSION_LENGTHS_MIN, TRAINING_DAY_COUNTS, TRAINING_FOCUSES } from '@hoopfed/core';
+import {
+  LEVELS,
+  POSITIONS,
+  SESSION_LENGTHS_MIN,
+  sumDrillMinutes,
+  TRAINING_DAY_COUNTS,
+  TRAINING_FOCUSES,
+} from '@hoopfed/core';
 
 import { parseTrainingRequest } from '../../dev/try/train';
 import { planTrainingWeek } from '../../server/src/training/planner';
-import { isWorkingDrill, listSessionDrills, sumMinutes } from '../../server/src/training/planner/drafts';
+import { isWorkingDrill, listSessionDrills } from '../../server/src/training/planner/drafts';
 
 const COMPLETED_AT = '2027-01-04T18:00:00.000Z';
 const DEFAULT_INPUT = {
@@ -34,7 +41,7 @@ export function storeWeek(week, isCompleted = (_drill, _index) => false) {
 }
 
 export function listSessionMinutes(week) {
-  return week.sessions.map((session) => sumMinutes(listSessionDrills(week.drills, session.dayIndex)));
+  return week.sessions.map((session) => sumDrillMinutes(listSessionDrills(week.drills, session.dayIndex)));
 }
 
 /** Returns the distinct working drills in both weeks as a share of those in the week with fewer. */

@@ -1,9 +1,10 @@
+import { isDrillCompleted } from '@hoopfed/core';
 import { expect, test } from 'vitest';
 
 import { startFakeModelServer } from '../../../../test/support/fakeModelServer';
 import { createRequest, planWeek, storeWeek } from '../../../../test/support/trainingWeeks';
 import { composeTrainingWeek } from '.';
-import { isCompleted, listSessionDrills } from './drafts';
+import { listSessionDrills } from './drafts';
 
 const MODEL_TEXT = { theme: 'Pull-ups off the screen', note: 'No game this week, so shoot at game speed.' };
 const builtInWeek = planWeek();
@@ -11,7 +12,7 @@ const alternativeWeek = planWeek({ seed: 99 });
 
 function createReply(week, changeSession = (_session) => ({})) {
   const sessions = week.sessions.map(({ dayIndex }) => {
-    const pendingDrills = listSessionDrills(week.drills, dayIndex).filter((drill) => !isCompleted(drill));
+    const pendingDrills = listSessionDrills(week.drills, dayIndex).filter((drill) => !isDrillCompleted(drill));
     const session = {
       dayIndex,
       ...MODEL_TEXT,

@@ -1,5 +1,5 @@
 import type { DrillBlock } from '@hoopfed/core';
-import { compact, sortBy, sumBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 
 import { findLibraryDrill, type LibraryDrill, type ShootingSplit } from '../../../data/drills';
 import type { CalendarDay } from './calendar';
@@ -52,10 +52,6 @@ export function createDrillDraft(
   };
 }
 
-export function isCompleted(drill: DrillDraft): boolean {
-  return drill.completedAt !== null;
-}
-
 export function isWorkingDrill({ category }: Pick<DrillDraft, 'category'>): boolean {
   return category !== 'warmup' && category !== 'cooldown';
 }
@@ -67,10 +63,6 @@ export function listLibraryDrills(drills: readonly DrillDraft[]): LibraryDrill[]
 
 export function targetsSplit(drill: DrillDraft, split: ShootingSplit): boolean {
   return findLibraryDrill(drill.libraryId)?.split === split;
-}
-
-export function sumMinutes(drills: readonly DrillDraft[]): number {
-  return sumBy(drills, (drill) => drill.minutes);
 }
 
 export function listSessionDrills(drills: readonly DrillDraft[], dayIndex: number): DrillDraft[] {

@@ -4,4 +4,4 @@ export { planTrainingWeek } from './planWeek';
 export { listDrillSwaps, swapDrill } from './swapDrill';
 export { RECENT_GAME_COUNT } from './weakSplit';
 export { findRuleViolations } from './weekRules';
-export type { DrillDraft, TrainingWeek, TrainingWeekRequest, WeekEditRequest } from './types';
+export type { TrainingWeek, TrainingWeekRequest, WeekEditRequest } from './types';

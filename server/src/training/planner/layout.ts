@@ -1,9 +1,9 @@
-import { SESSION_LENGTHS_MIN, type TrainingSession } from '@hoopfed/core';
+import { isDrillCompleted, SESSION_LENGTHS_MIN, sumDrillMinutes, type TrainingSession } from '@hoopfed/core';
 import { difference, uniq } from 'es-toolkit';
 
 import type { WeekContext } from './context';
 import { selectDays } from './daySelection';
-import { isCompleted, listDayIndexes, listSessionDrills, sumMinutes } from './drafts';
+import { listDayIndexes, listSessionDrills } from './drafts';
 import { createSlot, getDayMinutes, getMaxIntensity, getPhaseMinutes, LENGTH_STEP_MINUTES } from './slots';
 import type { DrillDraft, SessionSlot } from './types';
 
@@ -25,7 +25,7 @@ export interface WeekLayout {
 function layOutOpenDays(context: WeekContext, lockedSessions: TrainingSession[], keptDrills: DrillDraft[]): WeekLayout {
   const lockedDays = listDayIndexes(lockedSessions);
   const startedDays = difference(uniq(listDayIndexes(keptDrills)), lockedDays);
-  const lockedMinutes = sumMinutes(keptDrills.filter((drill) => lockedDays.includes(drill.dayIndex)));
+  const lockedMinutes = sumDrillMinutes(keptDrills.filter((drill) => lockedDays.includes(drill.dayIndex)));
   const availableMinutes = Math.max(0, (context.youthLimit?.drillMinutes ?? Infinity) - lockedMinutes);
   const phaseMinutes = getPhaseMinutes(context);
 
@@ -52,7 +52,7 @@ function layOutOpenDays(context: WeekContext, lockedSessions: TrainingSession[],
 }
 
 function canRefill({ slots, keptDrills }: WeekLayout, { dayIndex }: TrainingSession): boolean {
-  const completedMinutes = sumMinutes(listSessionDrills(keptDrills, dayIndex));
+  const completedMinutes = sumDrillMinutes(listSessionDrills(keptDrills, dayIndex));
   return slots.some(
     (slot) => slot.dayIndex === dayIndex && slot.targetMinutes - completedMinutes >= MIN_REFILL_MINUTES,
   );
@@ -60,7 +60,7 @@ function canRefill({ slots, keptDrills }: WeekLayout, { dayIndex }: TrainingSess
 
 export function layOutWeek(context: WeekContext): WeekLayout {
   const storedDrills = context.currentWeek?.drills ?? [];
-  const keptDrills = storedDrills.filter((drill) => drill.dayIndex < context.firstDayIndex || isCompleted(drill));
+  const keptDrills = storedDrills.filter((drill) => drill.dayIndex < context.firstDayIndex || isDrillCompleted(drill));
   const keptDays = listDayIndexes(keptDrills);
   const keptSessions = context.currentWeek?.sessions.filter((session) => keptDays.includes(session.dayIndex)) ?? [];
   const unfinishedDays = listDayIndexes(difference(storedDrills, keptDrills));

@@ -1,8 +1,15 @@
-import { LEVEL_LABELS, POSITION_LABELS, WEEK_PHASE_LABELS, WEEKDAY_NAMES } from '@hoopfed/core';
+import {
+  isDrillCompleted,
+  LEVEL_LABELS,
+  POSITION_LABELS,
+  sumDrillMinutes,
+  WEEK_PHASE_LABELS,
+  WEEKDAY_NAMES,
+} from '@hoopfed/core';
 import { partition } from 'es-toolkit';
 
 import type { Candidate, WeekContext } from './context';
-import { getBlock, isCompleted, listDayIndexes, listSessionDrills, sumMinutes } from './drafts';
+import { getBlock, listDayIndexes, listSessionDrills } from './drafts';
 import type { WeekLayout } from './layout';
 import { POSITION_PROFILES } from './positions';
 import { getLoadCapacity, isAllowedInSlot, MIN_FOCUS_SHARE } from './sessionRules';
@@ -21,8 +28,11 @@ function formatCandidate(context: WeekContext, slots: SessionSlot[], { drill, pr
 }
 
 function formatSlot(context: WeekContext, slot: SessionSlot, baseline: TrainingWeek): string {
-  const [completedDrills, suggestedDrills] = partition(listSessionDrills(baseline.drills, slot.dayIndex), isCompleted);
-  const completedMinutes = sumMinutes(completedDrills);
+  const [completedDrills, suggestedDrills] = partition(
+    listSessionDrills(baseline.drills, slot.dayIndex),
+    isDrillCompleted,
+  );
+  const completedMinutes = sumDrillMinutes(completedDrills);
   const { hardMinutes, conditioningMinutes, jumpCount } = getLoadCapacity(context, slot, completedDrills);
   return JSON.stringify({
     dayIndex: slot.dayIndex,

@@ -1,8 +1,9 @@
+import { isDrillCompleted } from '@hoopfed/core';
 import { expect, test } from 'vitest';
 
 import { createRequest, planWeek, storeWeek } from '../../../../test/support/trainingWeeks';
 import { moveSession } from '.';
-import { isCompleted, listSessionDrills } from './drafts';
+import { listSessionDrills } from './drafts';
 
 /** A hard session on Monday, a moderate one on Tuesday and a game on Saturday. */
 const INPUT = { days: 2, trainingDays: [0, 1], gameDays: [5] };
@@ -31,7 +32,7 @@ test('keeps completed drills when it replaces the others', () => {
     0,
     4,
   );
-  expect(week.drills.filter(isCompleted)).toMatchObject([{ id: 'drill-3', dayIndex: 4 }]);
+  expect(week.drills.filter(isDrillCompleted)).toMatchObject([{ id: 'drill-3', dayIndex: 4 }]);
 });
 
 test('updates a note that mentioned the moved session', () => {

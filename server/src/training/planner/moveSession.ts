@@ -1,8 +1,15 @@
-import { ADULT_AGE, DomainError, SESSION_INTENSITIES, WEEKDAY_NAMES } from '@hoopfed/core';
+import {
+  ADULT_AGE,
+  DomainError,
+  isDrillCompleted,
+  SESSION_INTENSITIES,
+  sumDrillMinutes,
+  WEEKDAY_NAMES,
+} from '@hoopfed/core';
 import { partition } from 'es-toolkit';
 
 import { createWeekContext, type WeekContext } from './context';
-import { isCompleted, listDayIndexes, listSessionDrills, sortWeek, sumMinutes } from './drafts';
+import { listDayIndexes, listSessionDrills, sortWeek } from './drafts';
 import { type SearchResult, searchWeek } from './planWeek';
 import { buildSession } from './sessionBuilder';
 import { describeSession } from './sessionText';
@@ -20,7 +27,7 @@ function assertMovable(
   if (!sessionDays.includes(fromDayIndex)) {
     throw new DomainError('not_found', `There’s no session on ${WEEKDAY_NAMES[fromDayIndex]} to move.`);
   }
-  if (listSessionDrills(currentWeek.drills, fromDayIndex).every(isCompleted)) {
+  if (listSessionDrills(currentWeek.drills, fromDayIndex).every(isDrillCompleted)) {
     throw new DomainError('conflict', 'You already finished this session, so it stays where it is.');
   }
   if (toDayIndex < firstDayIndex)
@@ -51,8 +58,8 @@ function createDestinationSlot(
     SESSION_INTENSITIES.indexOf(source.intensity),
     SESSION_INTENSITIES.indexOf(maxIntensity),
   );
-  const sourceMinutes = sumMinutes(listSessionDrills(weekDrills, source.dayIndex));
-  const spareMinutes = Math.max(0, (context.youthLimit?.drillMinutes ?? Infinity) - sumMinutes(weekDrills));
+  const sourceMinutes = sumDrillMinutes(listSessionDrills(weekDrills, source.dayIndex));
+  const spareMinutes = Math.max(0, (context.youthLimit?.drillMinutes ?? Infinity) - sumDrillMinutes(weekDrills));
   const limitMinutes = sourceMinutes + spareMinutes;
   const targetMinutes = Math.min(source.targetMinutes, getDayMinutes(context, toDayIndex), limitMinutes);
   return createSlot(
@@ -101,7 +108,7 @@ export function moveSession(request: WeekEditRequest, fromDayIndex: number, toDa
   const directMove = evaluateMove(movedDrills);
   if (directMove.violations.length === 0) return directMove.week;
 
-  const keptDrills = [...otherDrills, ...movedDrills.filter(isCompleted)];
+  const keptDrills = [...otherDrills, ...movedDrills.filter(isDrillCompleted)];
   const refit = searchWeek(request.seed, (search) =>
     evaluateMove(buildSession(context, destination, keptDrills, search)),
   );

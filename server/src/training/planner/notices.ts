@@ -1,9 +1,9 @@
-import { ADULT_AGE } from '@hoopfed/core';
+import { ADULT_AGE, isDrillCompleted } from '@hoopfed/core';
 import { compact } from 'es-toolkit';
 
 import { isGameDay } from './calendar';
 import type { WeekContext } from './context';
-import { isCompleted, listDayIndexes } from './drafts';
+import { listDayIndexes } from './drafts';
 import type { WeekLayout } from './layout';
 import { STEP_UP_COMPLETION_RATE } from './progression';
 import { getPhaseMinutes } from './slots';
@@ -19,7 +19,7 @@ function explainPhase(context: WeekContext): string | null {
   }
   if (!previousWeek || previousWeek.drills.length === 0) return null;
   if (previousWeek.phase === 'deload') return 'Your lighter week is behind you, so a new three-week build starts here.';
-  const progress = `You finished ${previousWeek.drills.filter(isCompleted).length} of ${previousWeek.drills.length} drills the week before`;
+  const progress = `You finished ${previousWeek.drills.filter(isDrillCompleted).length} of ${previousWeek.drills.length} drills the week before`;
   if (phase !== previousWeek.phase && phase !== 'build_1') return `${progress}, so your sets get a little longer.`;
   return `${progress}, so there’s no step up yet. Finish ${STEP_UP_COMPLETION_RATE * 100}% of this week to move up.`;
 }

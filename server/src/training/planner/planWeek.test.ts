@@ -1,9 +1,9 @@
-import { drillSchema, POSITIONS } from '@hoopfed/core';
+import { drillSchema, isDrillCompleted, POSITIONS } from '@hoopfed/core';
 import { range, sum, sumBy, uniq } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 
 import { getOverlap, listSessionMinutes, planWeek, storeWeek } from '../../../../test/support/trainingWeeks';
-import { isCompleted, listDayIndexes, listSessionDrills, targetsSplit } from './drafts';
+import { listDayIndexes, listSessionDrills, targetsSplit } from './drafts';
 
 const NO_SHOTS = { fgm: 0, fga: 0, tpm: 0, tpa: 0, ftm: 0, fta: 0 };
 
@@ -177,7 +177,7 @@ describe('rebuild', () => {
   test('refills a started session for the new location', () => {
     const currentWeek = storeWeek(planWeek(input), (drill) => drill.dayIndex === 0 && drill.order <= 3);
     const week = planWeek({ ...input, location: 'home' }, { currentWeek });
-    const pendingDrills = listSessionDrills(week.drills, 0).filter((drill) => !isCompleted(drill));
+    const pendingDrills = listSessionDrills(week.drills, 0).filter((drill) => !isDrillCompleted(drill));
     expect(uniq(pendingDrills.flatMap((drill) => drill.equipment))).toEqual(['ball']);
   });
 

@@ -1,5 +1,4 @@
-import { xoroshiro128plus } from 'pure-rand';
-
+import { createRandom } from '../../mealPlans/planner/random';
 import { createWeekContext, type WeekContext } from './context';
 import { sortWeek } from './drafts';
 import { layOutWeek, type WeekLayout } from './layout';
@@ -19,7 +18,7 @@ export interface SearchResult {
 
 /** Repeats a randomized construction until it has no violations, and otherwise returns the result with the fewest. */
 export function searchWeek(seed: number, runAttempt: (search: SearchState) => SearchResult): SearchResult {
-  const random = xoroshiro128plus(seed);
+  const random = createRandom(seed);
   let bestResult = runAttempt({ random, attemptIndex: 0 });
   for (let attemptIndex = 1; attemptIndex < MAX_ATTEMPTS && bestResult.violations.length > 0; attemptIndex++) {
     const result = runAttempt({ random, attemptIndex });

@@ -1,5 +1,6 @@
 import {
   DomainError,
+  isDrillCompleted,
   LEVELS,
   POSITIONS,
   SESSION_LENGTHS_MIN,
@@ -14,7 +15,7 @@ import { expect, test } from 'vitest';
 
 import { createRequest, listSessionMinutes, planWeek, storeWeek } from '../../../../test/support/trainingWeeks';
 import { findRuleViolations, moveSession, planTrainingWeek } from '.';
-import { isCompleted, listDayIndexes } from './drafts';
+import { listDayIndexes } from './drafts';
 import { getDrillIntensity } from './sessionRules';
 
 const SEED = 20270104;
@@ -53,7 +54,7 @@ const historyArbitrary = fc.record({
 
 function listCompletedIds(week) {
   return week.drills
-    .filter(isCompleted)
+    .filter(isDrillCompleted)
     .map((drill) => drill.id)
     .sort();
 }

@@ -1,7 +1,7 @@
 import { countBy, sumBy, uniq } from 'es-toolkit';
-import { type RandomGenerator, unsafeUniformIntDistribution } from 'pure-rand';
 
 import type { LibraryDrill } from '../../../data/drills';
+import type { Random } from '../../mealPlans/planner/random';
 import type { Candidate, WeekContext } from './context';
 import { isWorkingDrill, listDayIndexes, listLibraryDrills, listSessionDrills } from './drafts';
 import { getFitScore } from './fitScore';
@@ -25,12 +25,11 @@ export const SELECTION_SCORES = {
   maxRandomNoise: 1.5,
 };
 const MAX_THEME_DRILL_COUNT = 3;
-const NOISE_RESOLUTION = 1000;
 /** The growth per attempt of the random noise and of the penalty for repeats. */
 const SEARCH_FACTOR_STEP = 0.25;
 
 export interface SearchState {
-  random: RandomGenerator;
+  random: Random;
   /** Zero-based. Later attempts add random noise and spread drills more evenly over the week. */
   attemptIndex: number;
 }
@@ -59,7 +58,7 @@ export function scoreCandidates(
   for (const { drill, prescriptions } of context.candidates.values()) {
     const useCount = useCounts[drill.id] ?? 0;
     if (!isAllowedInSlot(context, slot, drill) || (isWorkingDrill(drill) && useCount >= MAX_WEEKLY_REPEATS)) continue;
-    const noise = unsafeUniformIntDistribution(0, NOISE_RESOLUTION, search.random) / NOISE_RESOLUTION;
+    const noise = search.random.nextFraction();
     const score =
       getFitScore(context, slot.intensity, drill) +
       (noise * SELECTION_SCORES.maxRandomNoise + useCount * SELECTION_SCORES.perUseThisWeek) * searchFactor +

@@ -1,10 +1,16 @@
-import { DRILL_BLOCKS, drillCategorySchema, SESSION_INTENSITIES } from '@hoopfed/core';
+import {
+  DRILL_BLOCKS,
+  drillCategorySchema,
+  isDrillCompleted,
+  SESSION_INTENSITIES,
+  sumDrillMinutes,
+} from '@hoopfed/core';
 import { minBy, partition, sortBy } from 'es-toolkit';
 
 import { DRILL_TOPICS, findLibraryDrill, type LibraryDrill, type PositionGroup } from '../../../data/drills';
 import type { WeekContext } from './context';
 import type { Prescription } from './dose';
-import { createDrillDraft, getBlock, isCompleted, isWorkingDrill, listLibraryDrills, sumMinutes } from './drafts';
+import { createDrillDraft, getBlock, isWorkingDrill, listLibraryDrills } from './drafts';
 import { POSITION_PROFILES } from './positions';
 import { listSegments, LONG_SESSION_MINUTES, type Segment } from './segments';
 import {
@@ -39,9 +45,9 @@ function createDoseFilter(
   const isOffFocus = (drill: LibraryDrill | DrillDraft): boolean =>
     isWorkingDrill(drill) && drill.category !== context.setup.focus;
   const capacity = getLoadCapacity(context, slot, drills);
-  const totalMinutes = sumMinutes(drills);
-  const focusMinutes = sumMinutes(drills.filter((drill) => drill.category === context.setup.focus));
-  const offFocusMinutes = sumMinutes(drills.filter((drill) => isOffFocus(drill) && !isCompleted(drill)));
+  const totalMinutes = sumDrillMinutes(drills);
+  const focusMinutes = sumDrillMinutes(drills.filter((drill) => drill.category === context.setup.focus));
+  const offFocusMinutes = sumDrillMinutes(drills.filter((drill) => isOffFocus(drill) && !isDrillCompleted(drill)));
   return (drill, { minutes, jumpCount }) => {
     const unfilledMinutes = Math.max(0, slot.targetMinutes - totalMinutes - minutes);
     return (
@@ -106,8 +112,8 @@ function fillSegment(state: SessionState, segment: Segment, candidates: ScoredCa
     return drill && segment.accepts(drill);
   });
   while (segmentDrills.length < (segment.maxDrillCount ?? Infinity)) {
-    const sessionMinutes = sumMinutes(drills);
-    const segmentBudget = segment.minutes - sumMinutes(segmentDrills);
+    const sessionMinutes = sumDrillMinutes(drills);
+    const segmentBudget = segment.minutes - sumDrillMinutes(segmentDrills);
     const sessionBudget = slot.targetMinutes - sessionMinutes;
     const isSegmentFull = segmentBudget < (segmentDrills.length === 0 ? 1 : MIN_DRILL_MINUTES);
     const isSessionFull = sessionBudget < MIN_DRILL_MINUTES && sessionMinutes >= slot.minMinutes;
@@ -123,9 +129,9 @@ function fillSegment(state: SessionState, segment: Segment, candidates: ScoredCa
 /** Adds sets to working drills, those of the focus first, while that brings the session closer to its target. */
 function extendToTarget(state: SessionState): void {
   const { context, slot, drills } = state;
-  const pendingDrills = drills.filter((drill) => isWorkingDrill(drill) && !isCompleted(drill));
+  const pendingDrills = drills.filter((drill) => isWorkingDrill(drill) && !isDrillCompleted(drill));
   for (const draft of partition(pendingDrills, (drill) => drill.category === context.setup.focus).flat()) {
-    const missingMinutes = slot.targetMinutes - sumMinutes(drills);
+    const missingMinutes = slot.targetMinutes - sumDrillMinutes(drills);
     if (missingMinutes <= 0) return;
     const candidate = context.candidates.get(draft.libraryId);
     const isDoseAllowed = createDoseFilter(

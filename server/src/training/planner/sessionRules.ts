@@ -1,10 +1,10 @@
-import { DRILL_BLOCKS, type Level, type SessionIntensity } from '@hoopfed/core';
+import { DRILL_BLOCKS, isDrillCompleted, type Level, type SessionIntensity, sumDrillMinutes } from '@hoopfed/core';
 
 import { findLibraryDrill, type LibraryDrill } from '../../../data/drills';
 import { isGameDay } from './calendar';
 import type { WeekContext } from './context';
 import { MAX_DRILL_MINUTES } from './dose';
-import { isCompleted, isWorkingDrill, sumMinutes } from './drafts';
+import { isWorkingDrill } from './drafts';
 import type { DrillDraft, RuleName, RuleViolation, SessionSlot } from './types';
 
 export const MIN_FOCUS_SHARE = 0.5;
@@ -52,8 +52,8 @@ export function isAllowedInSlot(context: WeekContext, slot: SessionSlot, drill: 
  * ignored, because a rebuild keeps them even when they were chosen for a different setup.
  */
 export function getMinuteShare(drills: readonly DrillDraft[], isMatch: (drill: DrillDraft) => boolean): number {
-  const matchingMinutes = sumMinutes(drills.filter(isMatch));
-  const otherMinutes = sumMinutes(drills.filter((drill) => !isMatch(drill) && !isCompleted(drill)));
+  const matchingMinutes = sumDrillMinutes(drills.filter(isMatch));
+  const otherMinutes = sumDrillMinutes(drills.filter((drill) => !isMatch(drill) && !isDrillCompleted(drill)));
   return otherMinutes === 0 ? 1 : matchingMinutes / (matchingMinutes + otherMinutes);
 }
 
@@ -75,10 +75,10 @@ export function listFailedRules(checks: [rule: RuleName, isSatisfied: boolean][]
 /** `drills` are those of one session, in running order. Completed drills cannot violate a per-drill rule. */
 export function findSessionViolations(context: WeekContext, slot: SessionSlot, drills: DrillDraft[]): RuleViolation[] {
   const { dayIndex } = slot;
-  const totalMinutes = sumMinutes(drills);
+  const totalMinutes = sumDrillMinutes(drills);
   const focusShare = getMinuteShare(drills.filter(isWorkingDrill), (drill) => drill.category === context.setup.focus);
   // Completed drills kept by a rebuild may leave no time for conditioning.
-  const needsConditioning = slot.intensity === 'hard' && !drills.some(isCompleted);
+  const needsConditioning = slot.intensity === 'hard' && !drills.some(isDrillCompleted);
   const violations: RuleViolation[] = listFailedRules([
     ['structure', hasValidStructure(drills)],
     ['session_length', totalMinutes >= slot.minMinutes && totalMinutes <= slot.maxMinutes],
@@ -87,7 +87,7 @@ export function findSessionViolations(context: WeekContext, slot: SessionSlot, d
   ]).map((rule) => ({ rule, dayIndex }));
 
   const capacity = getLoadCapacity(context, slot, drills);
-  for (const { libraryId, block, minutes, jumpCount } of drills.filter((drill) => !isCompleted(drill))) {
+  for (const { libraryId, block, minutes, jumpCount } of drills.filter((drill) => !isDrillCompleted(drill))) {
     const drill = context.candidates.get(libraryId)?.drill;
     if (!drill) {
       violations.push({ rule: 'ineligible_drill', dayIndex, libraryId });

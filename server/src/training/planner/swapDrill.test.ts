@@ -1,8 +1,8 @@
+import { isDrillCompleted } from '@hoopfed/core';
 import { describe, expect, test } from 'vitest';
 
 import { createRequest, planWeek, storeWeek } from '../../../../test/support/trainingWeeks';
 import { findRuleViolations, listDrillSwaps, swapDrill } from '.';
-import { isCompleted } from './drafts';
 
 describe('a 30-minute home shooting week with one completed drill', () => {
   const input = { location: 'home', sessionMin: 30 };
@@ -21,7 +21,7 @@ describe('a 30-minute home shooting week with one completed drill', () => {
   });
 
   test('a swap leaves the set of completed drills unchanged', () => {
-    expect(swappedWeek.drills.filter(isCompleted)).toEqual([completedDrill]);
+    expect(swappedWeek.drills.filter(isDrillCompleted)).toEqual([completedDrill]);
   });
 
   test('a swap replaces only the chosen drill', () => {

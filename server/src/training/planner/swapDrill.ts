@@ -1,9 +1,9 @@
-import { DomainError } from '@hoopfed/core';
+import { DomainError, isDrillCompleted } from '@hoopfed/core';
 import { orderBy, sortBy } from 'es-toolkit';
 
 import { findLibraryDrill } from '../../../data/drills';
 import { type Candidate, createWeekContext, type WeekContext } from './context';
-import { createDrillDraft, getBlock, isCompleted, isWorkingDrill, sortWeek } from './drafts';
+import { createDrillDraft, getBlock, isWorkingDrill, sortWeek } from './drafts';
 import { getFitScore } from './fitScore';
 import { describeSession } from './sessionText';
 import type { DrillDraft, SessionSlot, TrainingWeek, WeekEditRequest } from './types';
@@ -15,7 +15,7 @@ const SAME_TOPIC_SCORE = 4;
 function getPendingDrill(week: TrainingWeek, drillId: string): DrillDraft {
   const drill = week.drills.find(({ id }) => id === drillId);
   if (!drill) throw new DomainError('not_found', 'That drill is no longer in your week.');
-  if (isCompleted(drill))
+  if (isDrillCompleted(drill))
     throw new DomainError('conflict', 'You already finished this drill, so it stays in your week.');
   return drill;
 }

@@ -1,10 +1,10 @@
-import { SESSION_INTENSITIES } from '@hoopfed/core';
+import { isDrillCompleted, SESSION_INTENSITIES, sumDrillMinutes } from '@hoopfed/core';
 import { countBy, differenceWith, isEqual, uniq, xor } from 'es-toolkit';
 
 import { findLibraryDrill } from '../../../data/drills';
 import { hasRestDay, isGameDay } from './calendar';
 import { createWeekContext, type WeekContext } from './context';
-import { isCompleted, isWorkingDrill, listDayIndexes, listSessionDrills, sumMinutes, targetsSplit } from './drafts';
+import { isWorkingDrill, listDayIndexes, listSessionDrills, targetsSplit } from './drafts';
 import { layOutWeek } from './layout';
 import { POSITION_PROFILES } from './positions';
 import { findSessionViolations, getMinuteShare, listFailedRules } from './sessionRules';
@@ -48,7 +48,7 @@ function findScheduleViolations(context: WeekContext, week: TrainingWeek, slot: 
 
 function findRepeatViolations(week: TrainingWeek, openDrills: DrillDraft[]): RuleViolation[] {
   const useCounts = countBy(week.drills, (drill) => drill.libraryId);
-  const pendingDrills = openDrills.filter((drill) => isWorkingDrill(drill) && !isCompleted(drill));
+  const pendingDrills = openDrills.filter((drill) => isWorkingDrill(drill) && !isDrillCompleted(drill));
   return uniq(pendingDrills.map((drill) => drill.libraryId))
     .filter((libraryId) => useCounts[libraryId] > MAX_WEEKLY_REPEATS)
     .map((libraryId) => ({ rule: 'weekly_repeats', dayIndex: null, libraryId }));
@@ -61,14 +61,14 @@ export function findWeekViolations(context: WeekContext, week: TrainingWeek, slo
   const drillsBySlot = slots.map((slot) => listSessionDrills(week.drills, slot.dayIndex));
   const openDrills = drillsBySlot.flat();
   // A started session may have too little time left to meet a rule about the week's mix of drills.
-  const isMixExempt = drillsBySlot.every((drills) => drills.some(isCompleted));
+  const isMixExempt = drillsBySlot.every((drills) => drills.some(isDrillCompleted));
   const failedWeekRules = listFailedRules([
     [
       'position_share',
       isMixExempt || !isOnCourt(context) || getPositionShare(context, openDrills) >= MIN_POSITION_SHARE,
     ],
     ['weak_split', isMixExempt || !weakSplit || week.drills.some((drill) => targetsSplit(drill, weakSplit.split))],
-    ['youth_hours', !youthLimit || sumMinutes(week.drills) <= youthLimit.drillMinutes],
+    ['youth_hours', !youthLimit || sumDrillMinutes(week.drills) <= youthLimit.drillMinutes],
     ['youth_rest_day', !youthLimit || hasRestDay(calendar, listDayIndexes(week.sessions))],
   ]);
   return [
@@ -91,7 +91,7 @@ export function findRuleViolations(request: TrainingWeekRequest, week: TrainingW
 /** Reconstructs the slots of a stored week. */
 export function inferSlots(context: WeekContext, { sessions, drills }: TrainingWeek): SessionSlot[] {
   return sessions.map((session) =>
-    inferSlot(context, session, sumMinutes(listSessionDrills(drills, session.dayIndex))),
+    inferSlot(context, session, sumDrillMinutes(listSessionDrills(drills, session.dayIndex))),
   );
 }
 
