@@ -8,6 +8,7 @@ describe('createLikeMatcher', () => {
     ['blueberry', 'frozen blueberries'],
     ['Mexican food', 'beef tacos mexican'],
     ['mac & cheese', 'Stovetop mac and cheese'],
+    ['prawns', 'Garlic shrimp pasta'],
     ['sushi, tacos', 'Beef tacos'],
   ])('matches "%s" to "%s"', (like, description) => {
     expect(createLikeMatcher([like])(description)).toHaveLength(1);

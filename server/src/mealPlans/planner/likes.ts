@@ -1,19 +1,11 @@
-import { deburr, uniq } from 'es-toolkit';
+import { tokenizeText } from '@hoopfed/core';
+import { uniq } from 'es-toolkit';
 
 const LIKE_SEPARATOR_PATTERN = /[,;/]/;
-const STOP_WORDS = new Set(['a', 'and', 'n', 'the', 'with', 'food', 'dish']);
-
-/** Maps singular and plural forms to one stem: "tomatoes" and "tomato", "berries" and "berry". */
-function stemWord(word: string): string {
-  return word.replace(/s$/, '').replace(/e$/, '').replace(/y$/, 'i');
-}
+const GENERIC_STEMS = ['food', 'dish'];
 
 function listStems(text: string): string[] {
-  const words =
-    deburr(text)
-      .toLowerCase()
-      .match(/[a-z]+/g) ?? [];
-  return words.filter((word) => !STOP_WORDS.has(word)).map(stemWord);
+  return tokenizeText(text).filter((stem) => !GENERIC_STEMS.includes(stem));
 }
 
 /** Returns a function that lists the liked foods whose words all occur in a description. */
