@@ -157,7 +157,7 @@ describe('createTip with a suggested tip', () => {
   });
 
   it.each(['pesto', 'satay', 'peanut butter', 'romesco'])(
-    'ignores %s suggested to a player with a nut allergy',
+    'Allergy: ignores %s suggested to a player with a nut allergy',
     (food) => {
       const input: TipInput = { ...meal, dietaryNeeds: ['nut_allergy'] };
       expect(createTip({ ...input, suggestedTip: `Add two spoons of ${food} at dinner.` })).toBe(createTip(input));

@@ -27,7 +27,7 @@ describe('planMealWeek', () => {
     expect(countSalmonMeals(planWeek({ likes: [' SALMON '] }).plan)).toBeGreaterThan(countSalmonMeals(baseline.plan));
   });
 
-  it('mentions no nut to a player with a nut allergy who likes pesto, satay and peanut butter', () => {
+  it('Allergy: no recipe, prep step or list names a nut, although pesto, satay and peanut butter are liked', () => {
     const { plan, shopping } = planWeek({ dietary: ['nut_allergy'], likes: ['pesto, satay, peanut butter'] });
     const recipeTexts = plan.meals.map(({ recipe, sides }) => [
       recipe.title,
