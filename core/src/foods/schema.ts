@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { dietTagSchema } from './diet';
 
-export const FOOD_CATEGORIES = [
+const FOOD_CATEGORIES = [
   'grain',
   'starchy_vegetable',
   'vegetable',

@@ -96,7 +96,6 @@ export function isScoredMeal(meal: Meal): meal is ScoredMeal {
 
 /** One use of the daily scan allowance. `id` is the meal's id, and the record outlives the meal. */
 export const scanChargeSchema = z.object({ id: idSchema, profileId: idSchema, localDate: localDateSchema });
-export type ScanCharge = z.infer<typeof scanChargeSchema>;
 
 export const photoQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') });
 export type PhotoSize = z.infer<typeof photoQuerySchema>['size'];
