@@ -10,7 +10,6 @@ export function BrowserDateTimeInput({
   mode,
   value,
   onChange,
-  minimumDate,
   maximumDate,
   hasError,
 }: DateTimeInputProps): ReactElement {
@@ -21,7 +20,6 @@ export function BrowserDateTimeInput({
         aria-label={label}
         type={mode}
         value={value}
-        min={minimumDate}
         max={maximumDate}
         onChange={(event) => onChange(event.target.value)}
         style={{

@@ -8,7 +8,6 @@ export interface DateTimeInputProps {
   onChange(value: string): void;
   /** The date on which the picker opens while `value` is empty. */
   initialDate?: LocalDate;
-  minimumDate?: LocalDate;
   maximumDate?: LocalDate;
   hasError?: boolean;
 }

@@ -27,6 +27,6 @@ export interface PhotoStorage {
   /** Returns null when the photo is missing. */
   getUploadPart(name: string): Promise<UploadPart | null>;
   deletePhoto(name: string): Promise<void>;
-  /** Removes cached copies of downloaded photos. */
+  /** Removes cached photos, shared Stat Cards and data exports. */
   clearImageCache(): Promise<void>;
 }

@@ -4,17 +4,26 @@ import { Image } from 'expo-image';
 import * as SecureStore from 'expo-secure-store';
 
 import type { PhotoStorage, RecordStorage, SessionStorage } from '../storage';
+import { deleteCapturedPhotos, deleteSharedFiles } from './cacheDirectories';
 
 const SESSION_KEY = 'hoopfed.session.v1';
 // iOS can prewarm the app while the phone is locked, when the default accessibility refuses the read.
 const SESSION_OPTIONS: SecureStore.SecureStoreOptions = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
+/** An uninstall deletes this AsyncStorage key but not the iOS keychain, so a session without the key is stale. */
+const INSTALL_MARKER_KEY = 'hoopfed.installMarker';
 const PHOTO_DIRECTORY_NAME = 'queued-photos';
 
 export const secureSessionStorage: SessionStorage = {
-  readSession: () => SecureStore.getItemAsync(SESSION_KEY, SESSION_OPTIONS),
-  writeSession: (serializedSession) => SecureStore.setItemAsync(SESSION_KEY, serializedSession, SESSION_OPTIONS),
+  async readSession() {
+    const isSameInstall = (await AsyncStorage.getItem(INSTALL_MARKER_KEY)) !== null;
+    return isSameInstall ? SecureStore.getItemAsync(SESSION_KEY, SESSION_OPTIONS) : null;
+  },
+  async writeSession(serializedSession) {
+    await SecureStore.setItemAsync(SESSION_KEY, serializedSession, SESSION_OPTIONS);
+    await AsyncStorage.setItem(INSTALL_MARKER_KEY, 'true');
+  },
   deleteSession: () => SecureStore.deleteItemAsync(SESSION_KEY, SESSION_OPTIONS),
 };
 
@@ -42,6 +51,7 @@ export const filePhotoStorage: PhotoStorage = {
   async savePhoto(name, sourceUri) {
     new Directory(Paths.document, PHOTO_DIRECTORY_NAME).create({ idempotent: true });
     await new File(sourceUri).move(getPhotoFile(name));
+    deleteCapturedPhotos();
   },
   async getPhotoUri(name) {
     const file = getPhotoFile(name);
@@ -56,6 +66,8 @@ export const filePhotoStorage: PhotoStorage = {
     if (file.exists) file.delete();
   },
   async clearImageCache() {
+    deleteCapturedPhotos();
+    deleteSharedFiles();
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };
