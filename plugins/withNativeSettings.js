@@ -1,4 +1,9 @@
-const { AndroidConfig, withEntitlementsPlist, withGradleProperties } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidStyles,
+  withEntitlementsPlist,
+  withGradleProperties,
+} = require('expo/config-plugins');
 
 /** AsyncStorage is capped at 6 MB on Android by default, which two seasons of meals would fill. */
 const ASYNC_STORAGE_SIZE_MB = '256';
@@ -27,5 +32,21 @@ function withoutPushEntitlement(config) {
   });
 }
 
+/**
+ * Android's date and time dialogs and text selection handles use `colorAccent`, which defaults to teal.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+function withBrandAccentColor(config) {
+  return withAndroidStyles(config, (stylesConfig) => {
+    stylesConfig.modResults = AndroidConfig.Styles.assignStylesValue(stylesConfig.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary',
+    });
+    return stylesConfig;
+  });
+}
+
 /** @type {import('expo/config-plugins').ConfigPlugin} */
-module.exports = (config) => withLargerAsyncStorage(withoutPushEntitlement(config));
+module.exports = (config) => withBrandAccentColor(withLargerAsyncStorage(withoutPushEntitlement(config)));
