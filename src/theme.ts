@@ -71,11 +71,17 @@ export const FONTS = {
   bold: 'Inter_700Bold',
 } as const;
 
+/**
+ * Uses the font's own line height. With an explicit one, iOS can shrink `adjustsFontSizeToFit` text to 4 pt,
+ * and Android scales the line height beyond `maxFontSizeMultiplier`.
+ */
+const DISPLAY_FONT = { fontFamily: FONTS.display, includeFontPadding: false };
+
 export const TEXT_VARIANTS = {
-  display: { fontFamily: FONTS.display, fontSize: 44, lineHeight: 50 },
-  title: { fontFamily: FONTS.display, fontSize: 28, lineHeight: 34 },
-  button: { fontFamily: FONTS.display, fontSize: 24, lineHeight: 28 },
-  heading: { fontFamily: FONTS.display, fontSize: 22, lineHeight: 27 },
+  display: { ...DISPLAY_FONT, fontSize: 44 },
+  title: { ...DISPLAY_FONT, fontSize: 28 },
+  button: { ...DISPLAY_FONT, fontSize: 24 },
+  heading: { ...DISPLAY_FONT, fontSize: 22 },
   subheading: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 23 },
   strong: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 21 },

@@ -60,7 +60,7 @@ export function SubscriptionOffer({ billing }: { billing: Billing }): ReactEleme
         </>
       }
     >
-      {plansQuery.isPending && <ActivityIndicator aria-label="Loading prices" color={colors.brandFill} />}
+      {plansQuery.isPending && <ActivityIndicator accessibilityLabel="Loading prices" color={colors.brandFill} />}
       {!plansQuery.isPending && !selectedPlan && (
         <Banner
           message="We couldn’t get prices from the store."

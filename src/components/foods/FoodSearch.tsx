@@ -47,7 +47,7 @@ export function FoodSearchResults({ query, action }: { query: string; action: Fo
   const { foods, serverStatus } = useFoodSearch(query.trim());
   if (foods.length > 0) return <FoodList foods={foods} action={action} />;
   if (serverStatus === 'pending') {
-    return <ActivityIndicator aria-label="Searching" color={colors.brandFill} style={styles.spinner} />;
+    return <ActivityIndicator accessibilityLabel="Searching" color={colors.brandFill} style={styles.spinner} />;
   }
   if (serverStatus === 'error') {
     return (

@@ -65,6 +65,7 @@ function HeightField({ units }: { units: Units }): ReactElement {
             key={name}
             label={label}
             keyboardType="number-pad"
+            returnKeyType="done"
             value={text[name]}
             hasError={Boolean(heightCm.error)}
             onChangeText={(inputText) => updateText({ ...text, [name]: inputText })}
@@ -90,6 +91,7 @@ function WeightField({ units }: { units: Units }): ReactElement {
     <TextField
       label={WEIGHT_LABELS[units]}
       keyboardType="decimal-pad"
+      returnKeyType="done"
       value={text}
       onChangeText={updateText}
       error={weightKg.error}

@@ -19,7 +19,7 @@ export function AccountGroup(): ReactElement {
     mutationFn: () => exportAccountData(store, sharing),
     onError: showErrorToast,
   });
-  const spinner = <ActivityIndicator aria-label="Working" color={colors.brandFill} />;
+  const spinner = <ActivityIndicator accessibilityLabel="Working" color={colors.brandFill} />;
 
   return (
     <>

@@ -10,6 +10,7 @@ import {
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
+import { useAndroidBack } from '@/components/auth/useAndroidBack';
 import { Card, Screen, Text } from '@/components/ui';
 import { useServices } from '@/services/services';
 
@@ -42,6 +43,7 @@ export function TimerScreen({
   ...headerProps
 }: TimerScreenProps): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useAndroidBack(headerProps.onBack ?? undefined);
   const { clock } = useServices();
   const status = useTimerStatus(timer, drill);
   const { phase, setNumber, isPaused } = status;

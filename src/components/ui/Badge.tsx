@@ -16,5 +16,5 @@ export function Badge({ text, tone = 'brand' }: { text: string; tone?: Tone }): 
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: SPACING.gap, paddingVertical: 3, borderRadius: 6 },
+  badge: { flexShrink: 1, maxWidth: '100%', paddingHorizontal: SPACING.gap, paddingVertical: 3, borderRadius: 6 },
 });

@@ -6,6 +6,7 @@ import { RADIUS, SPACING, type Tone, TOUCH_TARGET_SIZE, useColors } from '@/them
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -16,6 +17,7 @@ interface BannerProps {
 
 export function Banner({ message, icon = 'information-outline', tone = 'fair', action }: BannerProps): ReactElement {
   const colors = useColors();
+  useVoiceOverAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View
       aria-live="polite"

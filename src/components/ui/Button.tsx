@@ -84,6 +84,7 @@ export function IconButton({ icon, label, onPress, color, background, disabled }
 const styles = StyleSheet.create({
   button: {
     minHeight: TOUCH_TARGET_SIZE,
+    maxWidth: '100%',
     paddingHorizontal: SPACING.gutter,
     paddingVertical: 6,
     borderRadius: RADIUS.card,

@@ -32,7 +32,13 @@ export function ConfirmationDialog({
       contentContainerStyle={styles.content}
       alwaysBounceVertical={false}
     >
-      <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+      <View
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={() => resolve(false)}
+        style={styles.dialog}
+      >
         <Text role="heading" aria-level={2} variant="title">
           {title}
         </Text>

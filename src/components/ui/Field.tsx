@@ -7,6 +7,7 @@ import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -23,6 +24,7 @@ export function useInputStyle(hasError = false): StyleProp<ViewStyle & TextStyle
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   const styles = useStyles();
+  useVoiceOverAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" accessible aria-live="polite" style={styles.error}>

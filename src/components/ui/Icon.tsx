@@ -1,8 +1,11 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type ColorName, type Tone, TOUCH_TARGET_SIZE, useColors } from '@/theme';
+
+/** The window width, divided by the font scale, below which a tile would break the words beside it. */
+const MIN_TILE_WINDOW_WIDTH = 200;
 
 export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
 
@@ -19,9 +22,13 @@ export function Icon({
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={useColors()[color]} />;
 }
 
-export function IconTile({ name, tone = 'brand' }: { name: IconName; tone?: Tone }): ReactElement {
+/** Decorative, so it gives its space to very large text. */
+export function IconTile({ name, tone = 'brand' }: { name: IconName; tone?: Tone }): ReactElement | null {
+  const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MIN_TILE_WINDOW_WIDTH) return null;
   return (
-    <View style={[styles.tile, { backgroundColor: useColors()[`${tone}Tint`] }]}>
+    <View style={[styles.tile, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={name} color={tone} />
     </View>
   );

@@ -100,7 +100,8 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
       {...rowProps}
       action={
         <Switch
-          aria-label={rowProps.title}
+          // Unlike View, the native Switch ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

@@ -1,12 +1,15 @@
 import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { type ColorName, createStyleHook, useColors } from '@/theme';
 
 import { Row } from './Row';
 import { Text } from './Text';
+
+/** Multiplied by the font scale. A value that leaves the label less room moves to its own line. */
+const MIN_LABEL_WIDTH = 46;
 
 interface ProgressBarProps {
   /** The accessible name, which should state the value in words. */
@@ -38,10 +41,11 @@ export function ProgressBar({ label, fraction, color = 'brandFill' }: ProgressBa
 /** A bar with its label on the left and its value on the right. */
 export function LabeledBar({ label, valueText, ...barProps }: ProgressBarProps & { valueText: string }): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.labeled}>
-      <Row aria-hidden>
-        <Text variant="caption" color="muted" style={styles.label}>
+      <Row aria-hidden isSpread>
+        <Text variant="caption" color="muted" style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
           {label}
         </Text>
         <Text variant="captionStrong">{valueText}</Text>
@@ -55,5 +59,5 @@ const useStyles = createStyleHook((colors) => ({
   track: { height: 7, borderRadius: 4, backgroundColor: colors.line, overflow: 'hidden' },
   fill: { height: '100%', borderRadius: 4 },
   labeled: { gap: 3 },
-  label: { flex: 1 },
+  label: { flexGrow: 1 },
 }));

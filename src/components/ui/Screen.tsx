@@ -54,7 +54,8 @@ export function Screen({
     SPACING.inset + (footer ? 0 : bottomInset) + (floatingAction ? FLOATING_ACTION_CLEARANCE : 0);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // The keyboard covers the bottom inset, so the offset removes that padding while it is open.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
       <View style={[styles.header, { paddingTop: insets.top + SPACING.gap }]}>
         {handleBack && <IconButton icon="chevron-left" label="Back" color="onFill" onPress={handleBack} />}
         <Text
@@ -63,7 +64,6 @@ export function Screen({
           color="onFill"
           numberOfLines={1}
           adjustsFontSizeToFit
-          minimumFontScale={0.75}
           style={[styles.title, !handleBack && styles.insetTitle]}
         >
           {title}

@@ -28,7 +28,12 @@ export function Sheet({ title, onClose, children, header, footer, isFullHeight }
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <OverlayHost>
-        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + 24 }]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          onAccessibilityEscape={onClose}
+          style={[styles.scrim, { paddingTop: insets.top + 24 }]}
+        >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <Animated.View
             entering={FadeInDown.duration(180)}

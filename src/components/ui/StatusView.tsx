@@ -31,7 +31,7 @@ export function StatusView({ title, message, art, isLoading, children }: StatusV
           {message}
         </Text>
       ) : null}
-      {isLoading && <ActivityIndicator aria-label={title} color={colors.brandFill} />}
+      {isLoading && <ActivityIndicator accessibilityLabel={title} color={colors.brandFill} />}
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
