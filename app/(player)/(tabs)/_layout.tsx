@@ -2,8 +2,12 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CrashView } from '@/components/CrashView';
 import { Icon, type IconName } from '@/components/ui';
 import { FONTS, useColors } from '@/theme';
+
+/** Keeps the tab bar when a tab throws, so that a failing Home does not lock the player out of the other tabs. */
+export const unstable_settings = { screenErrorBoundary: CrashView };
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'index', title: 'Home', icon: 'home-variant' },
