@@ -1,5 +1,8 @@
+import { hash } from 'node:crypto';
+
 import { createRoute } from '@hono/zod-openapi';
 import { foodSchema, textSchema } from '@hoopfed/core';
+import { once } from 'es-toolkit';
 import { etag } from 'hono/etag';
 import { z } from 'zod';
 
@@ -10,6 +13,8 @@ const SEARCH_RESULT_COUNT = 30;
 
 export function createFoodRoutes({ foods }: Pick<AppDependencies, 'foods'>): Router {
   const router = createRouter();
+  // Without this header, the `etag` middleware hashes the whole catalog on each request.
+  const getCatalogEtag = once(() => `"${hash('sha1', JSON.stringify(foods.everydayFoods))}"`);
 
   router.openapi(
     createRoute({
@@ -30,7 +35,8 @@ export function createFoodRoutes({ foods }: Pick<AppDependencies, 'foods'>): Rou
       middleware: [etag()],
       responses: defineJsonResponses(z.array(foodSchema)),
     }),
-    (context) => context.json(foods.everydayFoods, 200, { 'Cache-Control': 'private, no-cache' }),
+    (context) =>
+      context.json(foods.everydayFoods, 200, { 'Cache-Control': 'private, no-cache', ETag: getCatalogEtag() }),
   );
 
   return router;
