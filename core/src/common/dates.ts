@@ -13,14 +13,28 @@ export const DAY_MS = 24 * HOUR_MS;
 export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'] as const;
 
 const LOCAL_DATE_FORMAT = 'yyyy-MM-dd';
+const MAX_CACHED_MINUTE_COUNT = 1000;
+
+const wallClockCache = new Map<string, { date: LocalDate; time: string }>();
+
+/** Caches results by minute, because `Intl` is slow and most calls ask for the current time. */
+function getWallClock(instant: Instant | Date, timeZone: string): { date: LocalDate; time: string } {
+  const cacheKey = `${timeZone} ${Math.floor(new Date(instant).getTime() / MINUTE_MS)}`;
+  const cachedWallClock = wallClockCache.get(cacheKey);
+  if (cachedWallClock) return cachedWallClock;
+  const [date, time] = formatInTimeZone(instant, timeZone, `${LOCAL_DATE_FORMAT} HH:mm`).split(' ');
+  if (wallClockCache.size >= MAX_CACHED_MINUTE_COUNT) wallClockCache.clear();
+  wallClockCache.set(cacheKey, { date, time });
+  return { date, time };
+}
 
 export function getLocalDate(instant: Instant | Date, timeZone: string): LocalDate {
-  return formatInTimeZone(instant, timeZone, LOCAL_DATE_FORMAT);
+  return getWallClock(instant, timeZone).date;
 }
 
 /** Returns the wall-clock time of `instant` in `timeZone` as `HH:mm`. */
 export function getLocalTime(instant: Instant | Date, timeZone: string): string {
-  return formatInTimeZone(instant, timeZone, 'HH:mm');
+  return getWallClock(instant, timeZone).time;
 }
 
 /** Returns the instant at which the wall clock in `timeZone` shows `time` (`HH:mm`) on `date`. */
