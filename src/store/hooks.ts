@@ -1,6 +1,7 @@
 import { isProActive, type LocalDate, type Profile, type RecordKind, type RecordOf } from '@hoopfed/core';
-import { createContext, use, useMemo } from 'react';
-import { useStore } from 'zustand';
+import { isEqual } from 'es-toolkit';
+import { createContext, use, useMemo, useRef } from 'react';
+import { type StoreApi, useStore } from 'zustand';
 
 import { useServices } from '../services/services';
 import type { PlayerState } from './localStore';
@@ -11,6 +12,8 @@ import type { SessionState, SessionStore } from './sessionStore';
 
 export const SessionStoreContext = createContext<SessionStore | null>(null);
 export const PlayerStoreContext = createContext<PlayerStore | null>(null);
+/** Null outside a `TabStateProvider`. */
+export const TabStateContext = createContext<StoreApi<PlayerState> | null>(null);
 
 export function useSessionStore(): SessionStore {
   const sessionStore = use(SessionStoreContext);
@@ -30,25 +33,36 @@ export function usePlayerStore(): PlayerStore {
 
 /** `selector` must return a primitive or an object that the state already holds. */
 export function usePlayerState<Value>(selector: (state: PlayerState) => Value): Value {
-  return useStore(usePlayerStore().state, selector);
+  const { state } = usePlayerStore();
+  return useStore(use(TabStateContext) ?? state, selector);
+}
+
+/** Keeps the previous result while the new one is deeply equal, as it is when the server confirms a write. */
+function useStablePlayerState<Value>(selector: (state: PlayerState) => Value): Value {
+  const previousRef = useRef<{ value: Value }>(null);
+  return usePlayerState((state) => {
+    const value = selector(state);
+    if (!previousRef.current || !isEqual(previousRef.current.value, value)) previousRef.current = { value };
+    return previousRef.current.value;
+  });
 }
 
 /** Recomputes `isPro`, because a subscription can lapse without any synced change. */
 export function useProfile(): Profile {
-  const profile = usePlayerState((state) => state.view.profile);
+  const profile = useStablePlayerState((state) => state.view.profile);
   if (!profile) throw new Error('useProfile was called before the profile exists');
   const isPro = isProActive(profile.proUntil, useServices().clock.getNow());
   return useMemo(() => ({ ...profile, isPro }), [profile, isPro]);
 }
 
 export function useRecord<Kind extends RecordKind>(kind: Kind, id: string | undefined): RecordOf<Kind> | undefined {
-  return usePlayerState((state) => (id === undefined ? undefined : state.view.records[kind].get(id)));
+  return useStablePlayerState((state) => (id === undefined ? undefined : state.view.records[kind].get(id)));
 }
 
 /** The result is unordered. */
 export function useRecords<Kind extends RecordKind>(kind: Kind): RecordOf<Kind>[] {
-  const recordsById = usePlayerState((state) => state.view.records[kind]);
-  return useMemo(() => [...recordsById.values()], [recordsById]);
+  const collection = usePlayerState((state) => state.view.records[kind]);
+  return useMemo(() => [...collection.values()], [collection]);
 }
 
 /** Both bounds are inclusive. The result is unordered. */
@@ -57,11 +71,7 @@ export function useRecordsBetween<Kind extends RecordKind>(
   startDate: LocalDate,
   endDate: LocalDate,
 ): RecordOf<Kind>[] {
-  const recordsById = usePlayerState((state) => state.view.records[kind]);
-  return useMemo(
-    () => selectRecordsBetween(kind, recordsById, startDate, endDate),
-    [kind, recordsById, startDate, endDate],
-  );
+  return useStablePlayerState((state) => selectRecordsBetween(kind, state.view.records[kind], startDate, endDate));
 }
 
 export function useRejectedEntries(): OutboxEntry[] {

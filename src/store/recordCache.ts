@@ -12,6 +12,7 @@ import { z } from 'zod';
 
 import type { AccountStorage } from './accountStorage';
 import type { PlayerData } from './outbox';
+import { getMonth } from './recordCollection';
 import { type AnyRecord, EMPTY_RECORD_SET, mergeRecords, type RecordSet } from './recordSet';
 
 const SYNC_STATE_KEY = 'sync';
@@ -30,7 +31,7 @@ export interface CachedData extends PlayerData {
 
 /** A shard holds one kind's records of one month. */
 function getShardKey(kind: RecordKind, record: AnyRecord): string {
-  return `${SHARD_KEY_PREFIX}${kind}/${getRecordDate(kind, record).slice(0, 7)}`;
+  return `${SHARD_KEY_PREFIX}${kind}/${getMonth(getRecordDate(kind, record))}`;
 }
 
 function parseShardKey(shardKey: string): { kind: RecordKind; month: string } {
@@ -59,7 +60,7 @@ export class RecordCache {
     const [recentKeys, olderKeys] = partition(shardKeys, (key) => {
       const { kind, month } = parseShardKey(key);
       // An old athlete snapshot can still be the one in force today.
-      return kind === 'athleteSnapshots' || month >= startDate.slice(0, 7);
+      return kind === 'athleteSnapshots' || month >= getMonth(startDate);
     });
     this.olderShardKeys = olderKeys;
     const syncState = syncStateSchema.safeParse(storedState).data ?? { cursor: 0, profile: null };
@@ -88,10 +89,10 @@ export class RecordCache {
 
   /** Writes the cursor last, so that an interrupted save is repeated by the next pull. */
   async saveChanges({ cursor, profile, records }: CachedData): Promise<void> {
-    const shards = new Map([...this.dirtyShardKeys].map((key): [string, AnyRecord[]] => [key, []]));
-    for (const kind of new Set([...shards.keys()].map((key) => parseShardKey(key).kind))) {
-      for (const record of records[kind].values()) shards.get(getShardKey(kind, record))?.push(record);
-    }
+    const shards = [...this.dirtyShardKeys].map((key) => {
+      const { kind, month } = parseShardKey(key);
+      return [key, records[kind].listMonth(month)];
+    });
     await this.storage.writeValues(Object.fromEntries(shards));
     this.dirtyShardKeys.clear();
     await this.storage.writeValues({ [SYNC_STATE_KEY]: { cursor, profile } });

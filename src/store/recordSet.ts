@@ -1,18 +1,19 @@
 import { RECORD_KINDS, type RecordKind, type RecordLists, type RecordOf, type SyncPage } from '@hoopfed/core';
 
-/** Records by kind and id. It is immutable, so a kind's map keeps its identity until that kind changes. */
-export type RecordSet = { readonly [Kind in RecordKind]: ReadonlyMap<string, RecordOf<Kind>> };
+import { RecordCollection } from './recordCollection';
+
+/** Records by kind. It is immutable, so a kind's collection keeps its identity until that kind changes. */
+export type RecordSet = { readonly [Kind in RecordKind]: Omit<RecordCollection<Kind>, 'set' | 'delete'> };
 export type AnyRecord = RecordOf<RecordKind>;
 
-export const EMPTY_RECORD_SET = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, new Map()])) as Record<
-  RecordKind,
-  Map<string, never>
->;
+export const EMPTY_RECORD_SET = Object.fromEntries(
+  RECORD_KINDS.map((kind) => [kind, new RecordCollection(kind)]),
+) as Record<RecordKind, RecordCollection<never>>;
 
 /** Builds a changed copy of a `RecordSet`, copying only the kinds that are written to. */
 export class RecordSetBuilder {
   private readonly base: RecordSet;
-  private readonly copies: Partial<Record<RecordKind, Map<string, AnyRecord>>> = {};
+  private readonly copies: Partial<Record<RecordKind, RecordCollection<RecordKind>>> = {};
 
   constructor(base: RecordSet) {
     this.base = base;
@@ -23,7 +24,7 @@ export class RecordSetBuilder {
   }
 
   setRecord(kind: RecordKind, record: AnyRecord): void {
-    this.getCopy(kind).set(record.id, record);
+    this.getCopy(kind).set(record);
   }
 
   deleteRecord(kind: RecordKind, id: string): void {
@@ -34,8 +35,8 @@ export class RecordSetBuilder {
     return { ...this.base, ...this.copies } as RecordSet;
   }
 
-  private getCopy(kind: RecordKind): Map<string, AnyRecord> {
-    const copy = this.copies[kind] ?? new Map<string, AnyRecord>(this.base[kind]);
+  private getCopy(kind: RecordKind): RecordCollection<RecordKind> {
+    const copy = this.copies[kind] ?? new RecordCollection(kind, this.base[kind] as RecordCollection<RecordKind>);
     this.copies[kind] = copy;
     return copy;
   }

@@ -8,16 +8,17 @@ import {
   type RecordOf,
 } from '@hoopfed/core';
 
+import { getMonth } from './recordCollection';
 import type { RecordSet } from './recordSet';
 
 /** Both bounds are inclusive. The result is unordered. */
 export function selectRecordsBetween<Kind extends RecordKind>(
   kind: Kind,
-  recordsById: RecordSet[Kind],
+  collection: RecordSet[Kind],
   startDate: LocalDate,
   endDate: LocalDate,
 ): RecordOf<Kind>[] {
-  return [...recordsById.values()].filter((record) => {
+  return collection.listMonths(getMonth(startDate), getMonth(endDate)).filter((record) => {
     const date = getRecordDate(kind, record);
     return date >= startDate && date <= endDate;
   });
