@@ -16,7 +16,6 @@ jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'DE' }]
 
 const TOMORROW = '2027-01-14';
 const FUTURE_DATE_MESSAGE = 'Your birth date can’t be in the future.';
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
@@ -74,15 +73,17 @@ test('Birth date: tomorrow is refused in Settings', async () => {
   expect(await screen.findByText(FUTURE_DATE_MESSAGE)).toBeOnTheScreen();
 });
 
-testOnAndroid('the back button returns to the previous onboarding step with its answers', async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-  await submitBodyStep('2005-04-12');
-  await pressButton('Yes, I’m 21');
-  await screen.findByText('Where do you play?');
-  const [, handleBackPress] = addEventListener.mock.lastCall;
-  act(() => void handleBackPress());
-  expect(screen.getByLabelText('Weight (kg)')).toHaveDisplayValue('82.5');
-});
+if (Platform.OS === 'android') {
+  test('the back button returns to the previous onboarding step with its answers', async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await submitBodyStep('2005-04-12');
+    await pressButton('Yes, I’m 21');
+    await screen.findByText('Where do you play?');
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+    act(() => void handleBackPress());
+    expect(screen.getByLabelText('Weight (kg)')).toHaveDisplayValue('82.5');
+  });
+}
 
 test('sign-out warns about unsent work', async () => {
   const { phone } = await createSignedInPhone();

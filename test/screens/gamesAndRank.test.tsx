@@ -46,7 +46,8 @@ test('a save that fails on full storage can be repeated', async () => {
   fireEvent.press(screen.getByRole('button', { name: /^Save game/ }));
   await screen.findByText(/space/);
   phone.isStorageFull = false;
-  fireEvent.press(await screen.findByRole('button', { name: /^Save game/, disabled: false }));
+  const saveButton = await screen.findByRole('button', { name: /^Save game/, disabled: false });
+  await act(async () => fireEvent.press(saveButton));
   expect(await screen.findByRole('img', { name: /Season high 17/ })).toBeOnTheScreen();
 });
 

@@ -77,7 +77,7 @@ test('a pending scan is listed without counting toward the score', async () => {
   await queueScan(store, 'file:///plate.jpg');
   store.stopSync();
   renderApp(phone);
-  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/, Pending$/)).toBeOnTheScreen();
   expect(screen.getByLabelText('No Fuel Score yet')).toBeOnTheScreen();
 });
 
