@@ -61,7 +61,7 @@ function startExpo(appPort: number, apiPort: number): ChildProcess {
     {
       cwd: fileURLToPath(new URL('.', import.meta.url)),
       stdio: 'inherit',
-      // Offline mode needs no Expo account or internet access, and still serves phones on the local network.
+      // Offline mode needs no Expo account or internet access. EXPO_OFFLINE=0 turns it off.
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, EXPO_PUBLIC_API_PORT: String(apiPort) },
     },
   );
@@ -75,6 +75,7 @@ function printInstructions(appPort: number, apiPort: number): void {
 Hoopfed is starting. Press Ctrl-C to stop it.
   Browser  http://localhost:${appPort}
   Phone    exp://${lanAddress ?? '<this computer>'}:${appPort} in Expo Go, on the same network
+           (if it asks you to sign in: npx expo login, then EXPO_OFFLINE=0 npm run dev)
   API      http://localhost:${apiPort}/openapi.json
 
 Sign-up codes are printed here. Test logins, with the password ${TEST_PASSWORD}:
