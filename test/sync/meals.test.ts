@@ -105,6 +105,17 @@ test('the server confirms the meal that an offline edit showed', async () => {
   expect((await syncAndPull(app)).meals).toEqual([optimisticMeal]);
 });
 
+test('an offline slot edit keeps the items that another phone set meanwhile', async () => {
+  const app = await startApp();
+  const mealId = await logManualMeal(app.store, { items: buildItems('banana') });
+  await app.store.sync();
+  app.phone.isOnline = false;
+  await editMeal(app.store, mealId, { slot: 'dinner' });
+  await app.player.request('PATCH', `/meals/${mealId}`, { items: buildItems('oatmeal') });
+  await syncAndPull(app);
+  expect(app.store.getRecords().meals.get(mealId)).toMatchObject({ slot: 'dinner', items: [{ foodId: 'oatmeal' }] });
+});
+
 test('replacing every food of a recipe drops its title', async () => {
   const app = await startApp();
   const mealId = await logManualMeal(app.store, { items: buildItems('oatmeal'), title: 'Morning oats' });
