@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   buildMealPlanFormValues,
-  getDayIndex,
   getDefaultMealPlanSetup,
   getWeekStart,
   mealPlanFormSchema,
@@ -16,6 +15,7 @@ import { useForm } from 'react-hook-form';
 
 import { FuelPreview } from '@/components/mealPlans/FuelPreview';
 import { formatRemainingDays } from '@/components/mealPlans/mealDisplay';
+import { useFirstPlannableDay } from '@/components/mealPlans/planHooks';
 import { SetupFields } from '@/components/mealPlans/SetupFields';
 import { OfflineBanner } from '@/components/sync/SyncBanners';
 import { Banner, Button, Screen, StatusView } from '@/components/ui';
@@ -37,7 +37,7 @@ export default function MealPlanSetupRoute(): ReactElement {
   const existingPlan = plans.find((plan) => plan.weekStart === weekStart);
   const initialSetup = existingPlan ?? plans.at(-1) ?? getDefaultMealPlanSetup(getLocales()[0].regionCode);
   const title = weekStart === currentWeekStart ? 'Fuel this week' : 'Fuel next week';
-  const scopeMessage = describeScope(today > weekStart ? getDayIndex(today) : 0, existingPlan !== undefined);
+  const scopeMessage = describeScope(useFirstPlannableDay(weekStart), existingPlan !== undefined);
 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(mealPlanFormSchema),

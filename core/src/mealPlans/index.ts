@@ -1,5 +1,5 @@
 export * from './amounts';
-export * from './budget';
+export * from './coverage';
 export * from './labels';
 export * from './plannedMeals';
 export * from './requests';

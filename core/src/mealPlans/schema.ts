@@ -138,7 +138,7 @@ export const mealPlanSchema = mealPlanSetupSchema.extend({
   weekStart: localDateSchema,
   weightKg: z.number(),
   /**
-   * The index of the day on which the plan was built, or PREVIOUS_SUNDAY_INDEX if it was built before its week.
+   * The index of the first day that the latest build covers, or PREVIOUS_SUNDAY_INDEX if it was built before its week.
    * Meals of earlier days come from a previous build and are read-only.
    */
   shoppingDay: prepDaySchema,

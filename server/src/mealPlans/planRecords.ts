@@ -2,12 +2,12 @@ import {
   addLocalDays,
   assertPro,
   countCoveredDays,
-  countDaysBetween,
   createFieldError,
   DAYS_PER_WEEK,
   getDayContext,
   getDayContextInput,
   getLocalDate,
+  getShoppingDay,
   getWeekStart,
   listWeekDates,
   type LocalDate,
@@ -17,7 +17,6 @@ import {
   pickAthlete,
   type PlannedMealStatus,
   type PlayerHistory,
-  PREVIOUS_SUNDAY_INDEX,
   type Profile,
   type ShoppingItem,
   type ShoppingLine,
@@ -85,10 +84,9 @@ export function buildPlayerWeek({
 }: WeekBuildRequest): MealPlanResult {
   const { profile } = history;
   assertPro(profile);
-  const todayIndex = countDaysBetween(weekStart, getLocalDate(now, profile.timeZone));
   const result = planMealWeek({
     ...request,
-    shoppingDay: Math.max(todayIndex, PREVIOUS_SUNDAY_INDEX),
+    shoppingDay: getShoppingDay(weekStart, now, profile.timeZone),
     profileId: profile.id,
     athlete: pickAthlete(profile),
     timeZone: profile.timeZone,

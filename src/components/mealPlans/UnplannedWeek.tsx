@@ -1,4 +1,4 @@
-import { getDayIndex, getWeekStart, type LocalDate } from '@hoopfed/core';
+import { getWeekStart, type LocalDate } from '@hoopfed/core';
 import type { ReactElement, ReactNode } from 'react';
 
 import { OfflineBanner } from '@/components/sync/SyncBanners';
@@ -9,6 +9,7 @@ import { useProfile } from '@/store/hooks';
 import { FuelPreview } from './FuelPreview';
 import { formatRemainingDays } from './mealDisplay';
 import { openSetup } from './openSetup';
+import { useFirstPlannableDay } from './planHooks';
 
 export function UnplannedWeek({
   weekStart,
@@ -18,9 +19,8 @@ export function UnplannedWeek({
   secondaryAction: ReactNode;
 }): ReactElement {
   const { isPro } = useProfile();
-  const today = useToday();
-  const currentWeekStart = getWeekStart(today);
-  const firstDayIndex = weekStart === currentWeekStart ? getDayIndex(today) : 0;
+  const currentWeekStart = getWeekStart(useToday());
+  const firstDayIndex = useFirstPlannableDay(weekStart);
 
   if (weekStart < currentWeekStart) {
     return (

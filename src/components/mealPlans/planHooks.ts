@@ -1,6 +1,8 @@
 import {
   getLocalTime,
   getPlannedMealDate,
+  DAYS_PER_WEEK,
+  getShoppingDay,
   getWeekStart,
   listUpcomingMeals,
   type LocalDate,
@@ -8,6 +10,7 @@ import {
   type PlannedMeal,
   type ShoppingItem,
 } from '@hoopfed/core';
+import { clamp } from 'es-toolkit';
 
 import { useNow, useToday } from '@/hooks/useClock';
 import { useServices } from '@/services/services';
@@ -24,6 +27,11 @@ export function useCanEditWeek(weekStart: LocalDate): boolean {
 /** Meals before the plan's `shoppingDay` come from a previous build and are read-only. */
 export function useCanEditDay({ weekStart, shoppingDay }: MealPlan, dayIndex: number): boolean {
   return useCanEditWeek(weekStart) && dayIndex >= shoppingDay;
+}
+
+/** Returns the index of the first day that a plan built now would cover. */
+export function useFirstPlannableDay(weekStart: LocalDate): number {
+  return clamp(getShoppingDay(weekStart, useNow(), useProfile().timeZone), 0, DAYS_PER_WEEK - 1);
 }
 
 /** The result is unordered. */
