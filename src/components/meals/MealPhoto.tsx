@@ -15,6 +15,8 @@ import { useMealPhotoSource } from './useMealPhotoSource';
 const CAMERA_ASPECT_RATIO = 3 / 4;
 /** The photo's height as a fraction of the window's. */
 const HEIGHT_FRACTIONS = { reveal: 0.6, pending: 0.45, failed: 0.4, scored: 0.2 };
+/** Fits three rows of labels. */
+const MIN_HEIGHT = 150;
 
 interface MealPhotoProps {
   meal: Meal;
@@ -33,7 +35,7 @@ export function MealPhoto({ meal, isRevealing, onSelectItem }: MealPhotoProps): 
   const items = isRevealing || aspectRatio === null ? [] : meal.items;
   const { frame, photo } = getPhotoCrop(
     aspectRatio ?? CAMERA_ASPECT_RATIO,
-    { width: frameWidth, height: window.height * HEIGHT_FRACTIONS.scored },
+    { width: frameWidth, height: Math.max(MIN_HEIGHT, window.height * HEIGHT_FRACTIONS.scored) },
     window.height * HEIGHT_FRACTIONS[isRevealing ? 'reveal' : meal.status],
     items.flatMap((item) => item.labelPosition ?? []),
   );

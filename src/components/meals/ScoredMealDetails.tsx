@@ -12,6 +12,7 @@ import { ItemRow } from './ItemRow';
 import { MacroColumns } from './MacroColumns';
 import { MealScoreCard } from './MealScoreCard';
 import { MealTiming } from './MealTiming';
+import { NutAllergyBanner } from './NutAllergyBanner';
 import { PlateAdjustments } from './PlateAdjustments';
 import type { MealEditor } from './useMealEditor';
 
@@ -31,14 +32,6 @@ export function ScoredMealDetails({ meal, editor, onSelectItem }: ScoredMealDeta
         <Text variant="heading" numberOfLines={2} style={styles.title}>
           {formatMealTitle(meal)}
         </Text>
-      )}
-      {suggestedSlot && (
-        <Banner
-          tone="brand"
-          icon="silverware-fork-knife"
-          message={`This plate fits better under ${MEAL_SLOT_LABELS[suggestedSlot]}.`}
-          action={{ title: 'Switch', onPress: () => editor.applyChange({ slot: suggestedSlot }) }}
-        />
       )}
       <MealScoreCard meal={meal} />
       <MacroColumns macros={sumNutrients(meal.items)} />
@@ -62,6 +55,15 @@ export function ScoredMealDetails({ meal, editor, onSelectItem }: ScoredMealDeta
           style={styles.addButton}
         />
       </ListGroup>
+      {suggestedSlot && (
+        <Banner
+          tone="brand"
+          icon="silverware-fork-knife"
+          message={`This plate fits better under ${MEAL_SLOT_LABELS[suggestedSlot]}.`}
+          action={{ title: 'Switch', onPress: () => editor.applyChange({ slot: suggestedSlot }) }}
+        />
+      )}
+      <NutAllergyBanner items={meal.items} hasPhoto={hasPhoto} />
       <PlateAdjustments items={meal.items} onEdit={editor.editItems} />
       <MealTiming meal={meal} onChange={editor.applyChange} />
       {pickerMode && (
