@@ -35,6 +35,12 @@ function assertForAllAdvice(assertAdvice: (advice: string, dietaryNeeds: Dietary
 }
 
 describe('createNextMealAdvice', () => {
+  it('still suggests lunch after a snack at lunchtime', () => {
+    const { takenAt: now, timeZone, context } = buildMeal({ time: '12:15' });
+    const input = { now, timeZone, context, dietaryNeeds: [], lastMealAt: now };
+    expect(createNextMealAdvice({ ...input, lastMealSlot: 'snack' })).toContain('At lunch');
+  });
+
   it.each([
     ['03:00', 'At breakfast'],
     ['11:00', 'At lunch'],

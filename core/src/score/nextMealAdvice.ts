@@ -2,6 +2,7 @@ import { upperFirst } from 'es-toolkit';
 
 import { getDayIndex, getLocalDate, getLocalTime, HOUR_MS, type Instant } from '../common';
 import type { DietaryNeed } from '../foods';
+import type { MealSlot } from '../meals';
 import type { MealContext } from '../schedule';
 import { getMainMealSlot, isUsualMealTime } from './mealSlot';
 import { type NextMealInput, planNextMeal } from './nextMeal';
@@ -15,16 +16,18 @@ export interface NextMealAdviceInput {
   dietaryNeeds: readonly DietaryNeed[];
   /** Only decides which meal comes next. Amounts never depend on what was logged. */
   lastMealAt: Instant | null;
+  /** When absent, as for a pending scan, the slot is inferred from `lastMealAt`. */
+  lastMealSlot?: MealSlot | null;
 }
 
 const CARBS_STEP_G = 10;
 
-function getLastMeal({ now, timeZone, lastMealAt }: NextMealAdviceInput): NextMealInput['lastMeal'] {
+function getLastMeal({ now, timeZone, lastMealAt, lastMealSlot }: NextMealAdviceInput): NextMealInput['lastMeal'] {
   if (lastMealAt === null) return null;
   const localTime = getLocalTime(lastMealAt, timeZone);
   return {
     hoursAgo: Math.max(0, Date.parse(now) - Date.parse(lastMealAt)) / HOUR_MS,
-    slot: isUsualMealTime(localTime) ? getMainMealSlot(localTime) : null,
+    slot: lastMealSlot ?? (isUsualMealTime(localTime) ? getMainMealSlot(localTime) : null),
   };
 }
 

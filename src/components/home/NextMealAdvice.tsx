@@ -16,12 +16,14 @@ export function NextMealAdvice({ today }: { today: LocalDate }): ReactElement {
 
   const advice = useMemo(() => {
     const eatenMeals = meals.filter((meal) => meal.status !== 'failed');
+    const lastMeal = sortBy(eatenMeals, ['takenAt']).at(-1);
     return createNextMealAdvice({
       now,
       timeZone: profile.timeZone,
       context: getMealContext({ date: today, athlete: profile, events, hasDrills }, now),
       dietaryNeeds: profile.dietaryNeeds,
-      lastMealAt: sortBy(eatenMeals, ['takenAt']).at(-1)?.takenAt ?? null,
+      lastMealAt: lastMeal?.takenAt ?? null,
+      lastMealSlot: lastMeal?.slot,
     });
   }, [now, today, profile, events, meals, hasDrills]);
 
