@@ -1,4 +1,7 @@
+import { createPlayerWithMealPlan } from '../support/mealPlans';
 import { createPlayer } from '../support/player';
+import { createPlayerWithPlan } from '../support/training';
+import { fillBoxScore } from './support/boxScore';
 import { expect, test } from './support/fixtures';
 
 test('Water: +250, +500, undo and a 32 fl oz bottle make 1,196 ml', async ({ app, backend, page }) => {
@@ -18,6 +21,16 @@ test('Water: +250, +500, undo and a 32 fl oz bottle make 1,196 ml', async ({ app
   await expect.poll(listStoredAmounts).toEqual([250, 946]);
 });
 
+test('water is added to and undone on an earlier day', async ({ app, backend, page }) => {
+  const player = await createPlayer(backend);
+  await app.openPath('/', player);
+  for (const name of ['Earlier days', '+500 ml', '+250 ml']) await page.getByRole('button', { name }).click();
+  await expect(page.getByText('750 of 2,870 ml')).toBeVisible();
+  await page.getByRole('button', { name: 'Undo last water' }).click();
+  await expect(page.getByText('500 of 2,870 ml')).toBeVisible();
+  await expect.poll(player.pullAll).toMatchObject({ hydrationEntries: [{ localDate: '2027-01-12', ml: 500 }] });
+});
+
 test('an open Home rolls over at local midnight', async ({ app, backend, page }) => {
   const player = await createPlayer(backend);
   await player.logWater();
@@ -34,4 +47,40 @@ test('the date picker opens a day 18 months back', async ({ app, backend, page }
   await page.getByRole('button', { name: 'Earlier days' }).click();
   await page.getByLabel('Go to date').fill('2025-07-13');
   await expect(page.getByText('1,234 of 2,870 ml')).toBeVisible();
+});
+
+test('the planned lunch is offered until another lunch is logged', async ({ app, backend, page }) => {
+  const { player } = await createPlayerWithMealPlan(backend);
+  await app.openPath('/', player);
+  await expect(page.getByRole('button', { name: /Lunch · 12:30/ })).toBeVisible();
+  await player.scanMeal();
+  await page.reload();
+  await expect(page.getByRole('button', { name: /(Snack|Dinner) · \d/ })).toBeVisible();
+});
+
+test('a game added after the meal plan brings back the pre-game advice', async ({ app, backend, page }) => {
+  const { player } = await createPlayerWithMealPlan(backend);
+  await player.addEvent({ startsAt: '2027-01-13T16:00:00-05:00' });
+  await app.openPath('/', player);
+  await expect(page.getByText(/^Pre-game meal/)).toBeVisible();
+});
+
+test('last night’s game is offered until its box score is saved', async ({ app, backend, page }) => {
+  const player = await createPlayer(backend);
+  await player.addEvent({ startsAt: '2027-01-12T19:00:00-05:00' });
+  await app.openPath('/', player);
+  await page.getByRole('button', { name: 'How did you play?' }).click();
+  await fillBoxScore(page, { pts: 12, fgm: 6, fga: 9 });
+  await page.getByRole('button', { name: 'Save game' }).click();
+  await expect(page).toHaveURL(/\/stats/);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: /^Rookie, 25 XP/ })).toBeVisible();
+  await expect(page.getByText('How did you play?')).toBeHidden();
+});
+
+test('today’s workout opens at its first drill', async ({ app, backend, page }) => {
+  const { player } = await createPlayerWithPlan(backend);
+  await app.openPath('/', player);
+  await page.getByRole('button', { name: 'Today’s workout' }).click();
+  await expect(page.getByText(/^Drill 1 of/)).toBeVisible();
 });

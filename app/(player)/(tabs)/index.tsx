@@ -6,6 +6,7 @@ import type { ScrollView } from 'react-native';
 import { DayMeals } from '@/components/home/DayMeals';
 import { DayNavigator } from '@/components/home/DayNavigator';
 import { DayOverview } from '@/components/home/DayOverview';
+import { DayPrompts } from '@/components/home/DayPrompts';
 import { FloatingButton } from '@/components/home/FloatingButton';
 import { ScoreChart } from '@/components/home/ScoreChart';
 import { StatusTiles } from '@/components/home/StatusTiles';
@@ -46,6 +47,7 @@ export default function HomeRoute(): ReactElement {
       {!isToday && <DayNavigator date={date} today={today} onSelect={setDate} />}
       <DayOverview date={date} isToday={isToday} />
       {isToday && <StatusTiles today={today} />}
+      {isToday && <DayPrompts today={today} />}
       <DayMeals date={date} isToday={isToday} />
       <ScoreChart today={today} selectedDate={date} onSelect={setDate} />
     </Screen>

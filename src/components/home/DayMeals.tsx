@@ -4,7 +4,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { MealRow } from '@/components/meals/MealRow';
-import { Button, GroupLabel, IconTile, ListGroup, ListRow, RowCard } from '@/components/ui';
+import { useScansLeft } from '@/components/meals/useScansLeft';
+import { Button, GroupLabel, IconTile, ListGroup, ListRow, RowCard, Text } from '@/components/ui';
+import { formatCount } from '@/format';
 import { usePlayerState, useRecordsBetween } from '@/store/hooks';
 
 /** The meals of one day, newest first, including pending and failed ones. */
@@ -13,7 +15,7 @@ export function DayMeals({ date, isToday }: { date: LocalDate; isToday: boolean 
   const hasMeals = meals.length > 0;
   return (
     <>
-      <GroupLabel text={isToday ? 'Today’s meals' : 'Meals'} />
+      <GroupLabel text={isToday ? 'Today’s meals' : 'Meals'} trailing={isToday && <FreeScanCount />} />
       {meals.map((meal) => (
         <MealRow key={meal.id} meal={meal} />
       ))}
@@ -30,6 +32,16 @@ export function DayMeals({ date, isToday }: { date: LocalDate; isToday: boolean 
         <RowCard title="No meals logged" leading={<IconTile name="silverware-fork-knife" tone="muted" />} />
       )}
     </>
+  );
+}
+
+function FreeScanCount(): ReactElement | null {
+  const scansLeft = useScansLeft();
+  if (scansLeft === null) return null;
+  return (
+    <Text variant="caption" color="muted">
+      {scansLeft === 0 ? 'Scans reset at midnight' : `${formatCount(scansLeft, 'free scan')} left`}
+    </Text>
   );
 }
 

@@ -9,7 +9,7 @@ import { useProfile } from '@/store/hooks';
 import { SPACING } from '@/theme';
 
 import { buildMacroBars, type DaySummary, formatScoreBreakdown } from './daySummary';
-import { NextMealAdvice } from './NextMealAdvice';
+import { NextMeal } from './NextMeal';
 import { useDaySummaries } from './useDaySummaries';
 
 /** The score card and the water card of one day. */
@@ -31,7 +31,7 @@ export function DayOverview({ date, isToday }: { date: LocalDate; isToday: boole
             <ScoreDetails day={day} isToday={isToday} />
           </View>
         </Row>
-        {isToday && <NextMealAdvice today={date} />}
+        {isToday && <NextMeal today={date} load={load} />}
       </HeroCard>
       <WaterCard date={date} totalMl={day.waterMl} targetMl={day.targets.waterMl} isToday={isToday} />
     </>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Units, unitsSchema, waterAmountFormSchema } from '@hoopfed/core';
+import { type LocalDate, type Units, unitsSchema, waterAmountFormSchema } from '@hoopfed/core';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
@@ -12,7 +12,7 @@ import { formatWaterAmount, WATER_UNIT_LABELS } from './waterText';
 
 const SQUEEZE_BOTTLE_ML = 950;
 
-export function WaterAmountSheet({ onClose }: { onClose(): void }): ReactElement {
+export function WaterAmountSheet({ date, onClose }: { date: LocalDate; onClose(): void }): ReactElement {
   const store = usePlayerStore();
   const { units } = useProfile();
   const [entryId] = useState(() => store.services.createId());
@@ -24,7 +24,7 @@ export function WaterAmountSheet({ onClose }: { onClose(): void }): ReactElement
 
   const submitAmount = handleSubmit(({ ml }) => {
     playTapHaptic();
-    return logWater(store, ml, entryId).then(onClose, showErrorToast);
+    return logWater(store, ml, { id: entryId, date }).then(onClose, showErrorToast);
   });
 
   return (

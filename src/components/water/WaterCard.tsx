@@ -16,7 +16,6 @@ interface WaterCardProps {
   date: LocalDate;
   totalMl: number;
   targetMl: number;
-  /** An earlier day is read-only. */
   isToday: boolean;
 }
 
@@ -39,44 +38,41 @@ export function WaterCard({ date, totalMl, targetMl, isToday }: WaterCardProps):
         fraction={totalMl / targetMl}
         color="water"
       />
-      {isToday && (
-        <>
-          <Row style={styles.buttons}>
-            {QUICK_AMOUNTS_ML.map((ml) => (
-              <QuickAddButton key={ml} ml={ml} units={units} />
-            ))}
-            <IconButton
-              icon="water-plus-outline"
-              label="Other water amount"
-              color="water"
-              background="waterTint"
-              onPress={() => setIsSheetOpen(true)}
-            />
-            <IconButton
-              icon="undo"
-              label="Undo last water"
-              background="mutedTint"
-              disabled={totalMl === 0}
-              onPress={undoLastEntry}
-            />
-          </Row>
-          <Text variant="caption" color="muted">
-            {totalMl >= targetMl ? 'Baseline met.' : 'Baseline goal.'} Drink more when you sweat.
-          </Text>
-        </>
-      )}
-      {isSheetOpen && <WaterAmountSheet onClose={() => setIsSheetOpen(false)} />}
+      <Row style={styles.buttons}>
+        {QUICK_AMOUNTS_ML.map((ml) => (
+          <QuickAddButton key={ml} date={date} ml={ml} units={units} />
+        ))}
+        <IconButton
+          icon="water-plus-outline"
+          label="Other water amount"
+          color="water"
+          background="waterTint"
+          onPress={() => setIsSheetOpen(true)}
+        />
+        <IconButton
+          icon="undo"
+          label="Undo last water"
+          background="mutedTint"
+          disabled={totalMl === 0}
+          onPress={undoLastEntry}
+        />
+      </Row>
+      <Text variant="caption" color="muted">
+        {totalMl >= targetMl ? 'Baseline met.' : 'Baseline goal.'}{' '}
+        {isToday ? 'Drink more when you sweat.' : 'Add any water you forgot to log.'}
+      </Text>
+      {isSheetOpen && <WaterAmountSheet date={date} onClose={() => setIsSheetOpen(false)} />}
     </Card>
   );
 }
 
-function QuickAddButton({ ml, units }: { ml: number; units: Units }): ReactElement {
+function QuickAddButton({ date, ml, units }: { date: LocalDate; ml: number; units: Units }): ReactElement {
   const styles = useStyles();
   const store = usePlayerStore();
 
   function addWater(): void {
     playTapHaptic();
-    logWater(store, ml).catch(showErrorToast);
+    logWater(store, ml, { date }).catch(showErrorToast);
   }
 
   return (
