@@ -25,7 +25,7 @@ export default function SignUpRoute(): ReactElement {
   if (pendingSignUp) {
     return (
       <SignUpCodeScreen
-        email={pendingSignUp.credentials.email}
+        {...pendingSignUp.credentials}
         challengeToken={pendingSignUp.challengeToken}
         onResend={() => sendCode(pendingSignUp.credentials)}
         onBack={() => setPendingSignUp(null)}

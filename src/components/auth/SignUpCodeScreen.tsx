@@ -1,8 +1,9 @@
-import { CODE_LIFETIME_MINUTES, codeInputSchema } from '@hoopfed/core';
-import type { ReactElement } from 'react';
+import { CODE_LIFETIME_MINUTES, codeInputSchema, type Session } from '@hoopfed/core';
+import { type ReactElement, useState } from 'react';
 
+import { ApiError } from '@/services/api';
 import { useServices } from '@/services/services';
-import { completeSignUp } from '@/store/actions/account';
+import { completeSignUp, signInWithPassword } from '@/store/actions/account';
 import { useSessionStore } from '@/store/hooks';
 
 import { CodeField } from './authFields';
@@ -19,11 +20,31 @@ export interface CodeScreenProps {
   onBack(): void;
 }
 
-export function SignUpCodeScreen({ email, challengeToken, onResend, onBack }: CodeScreenProps): ReactElement {
+export function SignUpCodeScreen({
+  email,
+  password,
+  challengeToken,
+  onResend,
+  onBack,
+}: CodeScreenProps & { password: string }): ReactElement {
   const { api } = useServices();
   const sessionStore = useSessionStore();
+  const [hasUnansweredAttempt, setHasUnansweredAttempt] = useState(false);
+
+  /** An attempt whose reply was lost may have consumed the code and created the account, which `password` then opens. */
+  async function requestSession(code: string): Promise<Session> {
+    try {
+      return await completeSignUp(api, { challengeToken, code });
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      if (error.isNetworkError) setHasUnansweredAttempt(true);
+      if (error.code !== 'invalid_code' || !hasUnansweredAttempt) throw error;
+      return signInWithPassword(api, { email, password }).catch(() => Promise.reject(error));
+    }
+  }
+
   const form = useAuthForm(FORM_SCHEMA, { code: '' }, async ({ code }) => {
-    await sessionStore.startSession(await completeSignUp(api, { challengeToken, code }));
+    await sessionStore.startSession(await requestSession(code));
   });
 
   return (
