@@ -37,7 +37,7 @@ export default function ScanRoute(): ReactElement {
 
   if (scansLeft === 0 && !isBusy) {
     return (
-      <Screen title="Scan a meal">
+      <Screen title="Scan">
         <ScanLimitPrompt />
       </Screen>
     );

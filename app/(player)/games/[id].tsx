@@ -19,7 +19,7 @@ export default function EditGameRoute(): ReactElement {
 
   if (!game) {
     return (
-      <Screen title="Edit box score">
+      <Screen title="Game Log">
         {isHistoryLoaded ? (
           <StatusView art="trophy-broken" title="This game is gone" message="It was deleted here or on another phone.">
             <Button title="Go back" onPress={navigateBack} />

@@ -15,7 +15,7 @@ export default function NewGameRoute(): ReactElement {
   const isHistoryLoaded = usePlayerState((state) => state.isHistoryLoaded);
   if (isHistoryLoaded) return <NewGame eventId={eventId} />;
   return (
-    <Screen title="Log box score">
+    <Screen title="Game Log">
       <StatusView art="trophy" title="Loading your games" isLoading />
     </Screen>
   );

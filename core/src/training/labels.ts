@@ -40,9 +40,9 @@ export const SESSION_INTENSITY_LABELS: Record<SessionIntensity, string> = {
 };
 
 export const WEEK_PHASE_LABELS: Record<WeekPhase, string> = {
-  build_1: 'Building week 1 of 3',
-  build_2: 'Building week 2 of 3',
-  build_3: 'Building week 3 of 3',
+  build_1: 'Ramp-up · week 1 of 3',
+  build_2: 'Ramp-up · week 2 of 3',
+  build_3: 'Ramp-up · week 3 of 3',
   deload: 'Lighter week',
 };
 

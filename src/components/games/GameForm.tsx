@@ -96,7 +96,7 @@ export function GameForm({ mode, draft, children }: GameFormProps): ReactElement
   return (
     <FormProvider {...form}>
       <Screen
-        title={isNew ? 'Log box score' : 'Edit box score'}
+        title="Game Log"
         actions={isNew ? [] : [{ icon: 'trash-can-outline', label: 'Delete game', onPress: confirmDeletion }]}
         footer={
           <>

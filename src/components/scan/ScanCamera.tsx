@@ -51,7 +51,7 @@ export function ScanCamera({ scansLeft, isBusy, onScan }: ScanCameraProps): Reac
   const canPrompt = permission.status === 'undetermined' || (Platform.OS === 'android' && permission.canAskAgain);
   const permissionStatus = canPrompt && !hasRequestedPermission ? 'undetermined' : 'denied';
   return (
-    <Screen title="Scan a meal">
+    <Screen title="Scan">
       <CameraAccessView
         {...sharedProps}
         status={permission.granted ? 'unavailable' : permissionStatus}

@@ -61,7 +61,7 @@ export function Viewfinder({
         <IconButton icon="close" label="Close" color="onFill" onPress={navigateBack} />
         <View style={styles.fill}>
           <Text role="heading" variant="heading" color="onFill" align="center">
-            Scan a meal
+            Scan
           </Text>
           {scansLeft !== null && (
             <Text variant="captionStrong" color="brandArt" align="center">
