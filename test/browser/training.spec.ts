@@ -1,3 +1,5 @@
+import { addLocalDays } from '@hoopfed/core';
+
 import { createPlayer } from '../support/player';
 import { createPlayerWithPlan } from '../support/training';
 import { expect, test } from './support/fixtures';
@@ -77,6 +79,17 @@ test('building offline shows the banner and keeps the answers', async ({ app, pa
   await pressButton(page, 'Build my week');
   await expect(page.getByText('You’re offline. Connect to build your week.')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Defense' })).toBeChecked();
+});
+
+test('a game added beside a session prompts a rebuild that clears the conflict', async ({ app, page, backend }) => {
+  const { player, plan } = await createPlayerWithPlan(backend);
+  const { dayIndex } = plan.sessions.find(({ intensity }) => intensity !== 'light');
+  await player.addEvent({ startsAt: `${addLocalDays(plan.weekStart, dayIndex + 1)}T19:00:00-05:00` });
+  await app.openPath('/train', player);
+  await pressButton(page, 'Rebuild');
+  await pressButton(page, /build my week/i);
+  await expect(page.getByRole('button', { name: 'Change my plan' })).toBeVisible();
+  await expect(page.getByText('is now close to a game')).toBeHidden();
 });
 
 test('Timer: a set keeps its remaining time across a restart of the app', async ({ app, page, backend }) => {

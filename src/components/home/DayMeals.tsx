@@ -29,7 +29,11 @@ export function DayMeals({ date, isToday }: { date: LocalDate; isToday: boolean 
       )}
       {isToday && !hasMeals && <FirstMealPrompt />}
       {!isToday && !hasMeals && (
-        <RowCard title="No meals logged" leading={<IconTile name="silverware-fork-knife" tone="muted" />} />
+        <RowCard
+          title="No meals logged"
+          subtitle="Forgot one? Log it now, then set its time eaten."
+          leading={<IconTile name="silverware-fork-knife" tone="muted" />}
+        />
       )}
     </>
   );

@@ -21,6 +21,7 @@ import { useRecordsBetween } from '@/store/hooks';
 
 import { DayOffCard } from './DayOffCard';
 import { DrillList } from './DrillList';
+import { GameConflictBanner } from './GameConflictBanner';
 import { MoveSessionSheet } from './MoveSessionSheet';
 import { ReadOnlyBanner } from './ReadOnlyBanner';
 import { SessionCard } from './SessionCard';
@@ -70,6 +71,7 @@ export function TrainingWeek({ plan, summaryAction }: TrainingWeekProps): ReactE
         onSelect={setSelectedDate}
       />
       <ReadOnlyBanner date={selectedDate} />
+      <GameConflictBanner plan={plan} drills={weekDrills} />
       <Card>
         {weekDrills.length > 0 && (
           <LabeledBar
