@@ -1,11 +1,7 @@
 import {
-  addLocalDays,
   athleteSchema,
   dayIndexSchema,
-  type EventTiming,
-  type EventType,
   getDayContext,
-  getInstant,
   listWeekDates,
   mealPlanSetupSchema,
   PREVIOUS_SUNDAY_INDEX,
@@ -15,26 +11,15 @@ import { z } from 'zod';
 import { loadFoodTable } from '../../server/src/foods/foodTable';
 import { type MealWeekRequest, planMealWeek } from '../../server/src/mealPlans/planner';
 import type { TryCommand } from './main';
+import { buildEvents, normalizeEnumValue, TIME_ZONE, WEEK_START } from './weekInput';
 
-/** A fixed Monday, so that equal input gives equal output. */
-const WEEK_START = '2027-01-04';
-const TIME_ZONE = 'UTC';
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 const setupFields = mealPlanSetupSchema.shape;
 const setupSchema = mealPlanSetupSchema.extend({
   stores: setupFields.stores.default([]),
   currency: z.string().trim().toUpperCase().pipe(setupFields.currency).default('USD'),
-  cookEffort: z
-    .string()
-    .overwrite((text) =>
-      text
-        .trim()
-        .toLowerCase()
-        .replace(/[\s-]+/g, '_'),
-    )
-    .pipe(setupFields.cookEffort)
-    .default('some'),
+  cookEffort: z.preprocess(normalizeEnumValue, setupFields.cookEffort).default('some'),
   likes: setupFields.likes.default([]),
   dietary: setupFields.dietary.default([]),
 });
@@ -51,20 +36,10 @@ const scheduleSchema = z.object({
   seed: z.int32().default(1),
 });
 
-function createEvents(type: EventType, dayIndexes: number[], times: string[]): EventTiming[] {
-  return dayIndexes.flatMap((dayIndex) => {
-    const localDate = addLocalDays(WEEK_START, dayIndex);
-    return times.map((time) => ({ type, localDate, startsAt: getInstant(localDate, time, TIME_ZONE) }));
-  });
-}
-
 export function parseMealWeekRequest(input: unknown): MealWeekRequest {
   const athlete = playerSchema.parse(input);
   const { gameDays, gameTimes, practiceDays, practiceTimes, drillDays, seed } = scheduleSchema.parse(input);
-  const events = [
-    ...createEvents('game', gameDays, gameTimes),
-    ...createEvents('practice', practiceDays, practiceTimes),
-  ];
+  const events = [...buildEvents('game', gameDays, gameTimes), ...buildEvents('practice', practiceDays, practiceTimes)];
   return {
     planId: NIL_UUID,
     profileId: NIL_UUID,

@@ -1,30 +1,19 @@
 import {
-  addLocalDays,
   dayIndexSchema,
   DEFAULT_HAS_HOOP,
-  type EventTiming,
-  type EventType,
-  getInstant,
   levelSchema,
   LIMITS,
   MINIMUM_AGE,
   positionSchema,
   trainingSetupSchema,
 } from '@hoopfed/core';
-import { snakeCase } from 'es-toolkit';
 import { z } from 'zod';
 
 import { planTrainingWeek, type TrainingWeekRequest } from '../../server/src/training/planner';
 import type { TryCommand } from './main';
+import { buildEvents, normalizeEnumValue, WEEK_START } from './weekInput';
 
-/** A fixed Monday, so that equal input gives equal output. */
-const WEEK_START = '2027-01-04';
-const EVENT_TIME = '19:00';
-
-/** Converts spellings such as "High school" and "semi-pro" to enum values. */
-function normalizeEnumValue(value: unknown): unknown {
-  return typeof value === 'string' ? snakeCase(value) : value;
-}
+const EVENT_TIMES = ['19:00'];
 
 const inputSchema = trainingSetupSchema.partial({ hasHoop: true }).extend({
   position: z.string('Pick your position.').trim().toUpperCase().pipe(positionSchema),
@@ -39,13 +28,6 @@ const inputSchema = trainingSetupSchema.partial({ hasHoop: true }).extend({
   seed: z.int32().default(1),
 });
 
-function createEvents(type: EventType, dayIndexes: number[]): EventTiming[] {
-  return dayIndexes.map((dayIndex) => {
-    const localDate = addLocalDays(WEEK_START, dayIndex);
-    return { type, localDate, startsAt: getInstant(localDate, EVENT_TIME, 'UTC') };
-  });
-}
-
 /** Builds the request of a player's first week, planned on its Monday. */
 export function parseTrainingRequest(input: unknown): TrainingWeekRequest {
   const { days, sessionMin, location, focus, hasHoop, gameDays, practiceDays, ...player } = inputSchema.parse(input);
@@ -54,7 +36,7 @@ export function parseTrainingRequest(input: unknown): TrainingWeekRequest {
     setup: { days, sessionMin, location, focus, hasHoop: hasHoop ?? DEFAULT_HAS_HOOP[location] },
     weekStart: WEEK_START,
     firstDayIndex: 0,
-    events: [...createEvents('game', gameDays), ...createEvents('practice', practiceDays)],
+    events: [...buildEvents('game', gameDays, EVENT_TIMES), ...buildEvents('practice', practiceDays, EVENT_TIMES)],
     currentWeek: null,
     previousWeek: null,
     recentGames: [],

@@ -4,6 +4,7 @@ import {
   mealPlanInputSchema,
   mealStatusInputSchema,
   mealSwapInputSchema,
+  resolveWeekStart,
   shoppingItemUpdateSchema,
 } from '@hoopfed/core';
 
@@ -12,7 +13,6 @@ import {
   changeMealStatus,
   listSwapOptions,
   mergeShoppingItems,
-  resolveWeekStart,
   swapMeal,
 } from '../../server/src/mealPlans/planRecords';
 import { getPlayer, parseBody } from './requests';

@@ -1,14 +1,10 @@
 import {
-  addLocalDays,
   assertPro,
   countCoveredDays,
-  createFieldError,
-  DAYS_PER_WEEK,
   getDayContext,
   getDayContextInput,
   getLocalDate,
   getShoppingDay,
-  getWeekStart,
   listWeekDates,
   type LocalDate,
   type MealPlan,
@@ -55,16 +51,6 @@ interface ShoppingUpdate {
 type CheckedState = Pick<ShoppingItem, 'checked' | 'ownedPackCount'>;
 
 const UNCHECKED_STATE: CheckedState = { checked: false, ownedPackCount: 0 };
-
-/** Throws a `DomainError` unless `requestedWeekStart` is undefined or starts the current or the next week. */
-export function resolveWeekStart(requestedWeekStart: LocalDate | undefined, profile: Profile, now: Date): LocalDate {
-  const currentWeekStart = getWeekStart(getLocalDate(now, profile.timeZone));
-  const weekStart = requestedWeekStart ?? currentWeekStart;
-  if (weekStart !== currentWeekStart && weekStart !== addLocalDays(currentWeekStart, DAYS_PER_WEEK)) {
-    throw createFieldError('weekStart', 'You can only plan this week or next week, starting on its Monday.');
-  }
-  return weekStart;
-}
 
 /** Adds the days of `storedPlan` that precede the result's `shoppingDay`, unchanged. */
 function keepEarlierDays({ plan, shopping }: MealPlanResult, storedPlan: MealPlan): MealPlanResult {

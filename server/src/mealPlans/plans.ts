@@ -1,15 +1,21 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
-import { addLocalDays, DAYS_PER_WEEK, type MealPlan, type MealPlanInput, type PlanWithShopping } from '@hoopfed/core';
+import {
+  addLocalDays,
+  DAYS_PER_WEEK,
+  type MealPlan,
+  type MealPlanInput,
+  type PlanWithShopping,
+  resolveWeekStart,
+} from '@hoopfed/core';
 
 import type { AppDependencies } from '../dependencies';
 import { loadPlayerHistory } from '../meals/history';
+import { generateSeed } from '../random';
 import { type PlayerTransaction, runPlayerTransaction } from '../sync/playerTransaction';
 import { deleteRecords, getRecord, listRecords, listRecordsBetween, saveRecords } from '../sync/records';
 import type { MealPlanResult } from './planner';
-import { buildPlayerWeek, type MealEditTarget, mergeShoppingItems, resolveWeekStart } from './planRecords';
-
-const SEED_LIMIT = 2 ** 31;
+import { buildPlayerWeek, type MealEditTarget, mergeShoppingItems } from './planRecords';
 
 async function savePlan(
   transaction: PlayerTransaction,
@@ -41,7 +47,7 @@ export function buildAndSavePlan(
       now: transaction.now,
       setup,
       foodTable: dependencies.foods,
-      seed: randomInt(SEED_LIMIT),
+      seed: generateSeed(),
     });
     return savePlan(transaction, result, storedPlan);
   });

@@ -1,5 +1,3 @@
-import { randomInt } from 'node:crypto';
-
 import {
   addLocalDays,
   DAYS_PER_WEEK,
@@ -14,12 +12,11 @@ import { isEqual } from 'es-toolkit';
 import type { AppDependencies } from '../dependencies';
 import { rescoreMeals } from '../meals/history';
 import { getProfile } from '../profile/queries';
+import { generateSeed } from '../random';
 import { type PlayerScope, type PlayerTransaction, runPlayerTransaction } from '../sync/playerTransaction';
 import { deleteRecords, getRecord, listRecords, listRecordsBetween, saveRecords } from '../sync/records';
 import { composeTrainingWeek, planTrainingWeek, RECENT_GAME_COUNT } from './planner';
 import { buildWeekRequest, buildWeekUpdate, type TrainingHistory, type WeekUpdate } from './weekRecords';
-
-const SEED_LIMIT = 2 ** 31;
 
 export async function loadTrainingHistory(scope: PlayerScope, now: Date): Promise<TrainingHistory> {
   const profile = await getProfile(scope.database, scope.profileId, now);
@@ -58,7 +55,7 @@ export async function buildTrainingPlan(
   input: TrainingPlanInput,
 ): Promise<PlanWithDrills> {
   const { database, clock, modelServer } = dependencies;
-  const seed = randomInt(SEED_LIMIT);
+  const seed = generateSeed();
   const initialHistory = await loadTrainingHistory({ database, profileId }, clock.getNow());
   const initialRequest = buildWeekRequest(initialHistory, input, seed);
   const composedWeek = await composeTrainingWeek(initialRequest, modelServer);

@@ -15,6 +15,7 @@ import {
   type LocalDate,
   type PlanWithDrills,
   type Profile,
+  resolveWeekStart,
   type ScheduleEvent,
   type SessionMoveInput,
   type TrainingPlan,
@@ -23,7 +24,6 @@ import {
 } from '@hoopfed/core';
 import { differenceBy, differenceWith, isEqual, omit, orderBy, sortBy } from 'es-toolkit';
 
-import { resolveWeekStart } from '../mealPlans/planRecords';
 import {
   listDrillSwaps,
   moveSession,

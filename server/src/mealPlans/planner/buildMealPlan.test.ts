@@ -44,7 +44,7 @@ function buildPlanOfDish(recipeId: string, slot: MealSlot, days: number[]) {
   );
 }
 
-describe('a recipe for 2 with 300 g of chicken, cooked once for 3 meals', () => {
+describe('Servings: a recipe for 2 with 300 g of chicken, cooked once for 3 meals', () => {
   const { plan, shopping } = buildPlanOfDish('ginger-chicken-rice', 'lunch', [0, 1, 2]);
   const expectedChicken = expect.objectContaining({ name: 'chicken breast', qty: 450, unit: 'g' });
 

@@ -2,10 +2,10 @@ import { type Athlete, type DayContext, getProratedBudget, type MealPlanSetup } 
 import { pick } from 'es-toolkit';
 
 import type { FoodTable } from '../../foods/foodTable';
+import { createRandom } from '../../random';
 import { buildMealPlan, type MealPlanHeader, type MealPlanResult } from './buildMealPlan';
 import { buildCatalog } from './catalog';
 import { buildMealGroups } from './mealGroups';
-import { createRandom } from './random';
 import { buildInitialMeals, optimizeMeals, type SearchSpace } from './search';
 import { buildTimetable } from './timetable';
 

@@ -1,11 +1,11 @@
 import { minBy, sortBy } from 'es-toolkit';
 
+import type { Random } from '../../random';
 import type { Dish, Serving, SideOption } from './catalog';
 import { allocateMealKcal } from './dayPenalty';
 import type { MealGroup } from './mealGroups';
 import { canServeSide, isMealValid, listMealsWithDish } from './mealRules';
 import { buildPlate, type WeekMeal } from './plate';
-import type { Random } from './random';
 import { type PlateChange, type WeekGoals, WeekState } from './weekState';
 
 export interface SearchSpace {

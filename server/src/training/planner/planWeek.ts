@@ -1,4 +1,4 @@
-import { createRandom } from '../../mealPlans/planner/random';
+import { createRandom } from '../../random';
 import { createWeekContext, type WeekContext } from './context';
 import { sortWeek } from './drafts';
 import { layOutWeek, type WeekLayout } from './layout';

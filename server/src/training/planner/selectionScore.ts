@@ -1,7 +1,7 @@
 import { countBy, sumBy, uniq } from 'es-toolkit';
 
 import type { LibraryDrill } from '../../../data/drills';
-import type { Random } from '../../mealPlans/planner/random';
+import type { Random } from '../../random';
 import type { Candidate, WeekContext } from './context';
 import { isWorkingDrill, listDayIndexes, listLibraryDrills, listSessionDrills } from './drafts';
 import { getFitScore } from './fitScore';

@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
 
 export interface Random {
@@ -7,6 +9,11 @@ export interface Random {
 }
 
 const FRACTION_RESOLUTION = 2 ** 24;
+const SEED_LIMIT = 2 ** 31;
+
+export function generateSeed(): number {
+  return randomInt(SEED_LIMIT);
+}
 
 export function createRandom(seed: number): Random {
   const generator = xoroshiro128plus(seed);
