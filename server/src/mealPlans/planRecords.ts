@@ -3,7 +3,6 @@ import {
   countCoveredDays,
   getDayContext,
   getDayContextInput,
-  getLocalDate,
   getShoppingDay,
   listWeekDates,
   type LocalDate,
