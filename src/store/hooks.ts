@@ -1,7 +1,7 @@
 import { isProActive, type LocalDate, type Profile, type RecordKind, type RecordOf } from '@hoopfed/core';
 import { isEqual } from 'es-toolkit';
-import { createContext, use, useMemo, useRef } from 'react';
-import { type StoreApi, useStore } from 'zustand';
+import { createContext, use, useMemo, useRef, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 
 import { useServices } from '../services/services';
 import type { PlayerState } from './localStore';
@@ -9,11 +9,10 @@ import type { OutboxEntry } from './outbox';
 import type { PlayerStore } from './playerStore';
 import { selectRecordsBetween } from './selectors';
 import type { SessionState, SessionStore } from './sessionStore';
+import { useScreenSubscription } from './useScreenSubscription';
 
 export const SessionStoreContext = createContext<SessionStore | null>(null);
 export const PlayerStoreContext = createContext<PlayerStore | null>(null);
-/** Null outside a `TabStateProvider`. */
-export const TabStateContext = createContext<StoreApi<PlayerState> | null>(null);
 
 export function useSessionStore(): SessionStore {
   const sessionStore = use(SessionStoreContext);
@@ -34,7 +33,7 @@ export function usePlayerStore(): PlayerStore {
 /** `selector` must return a primitive or an object that the state already holds. */
 export function usePlayerState<Value>(selector: (state: PlayerState) => Value): Value {
   const { state } = usePlayerStore();
-  return useStore(use(TabStateContext) ?? state, selector);
+  return useSyncExternalStore(useScreenSubscription(state), () => selector(state.getState()));
 }
 
 /** Keeps the previous result while the new one is deeply equal, as it is when the server confirms a write. */
