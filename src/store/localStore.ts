@@ -72,10 +72,10 @@ export class LocalStore {
 
   /** Must finish before the first `applySyncPage`. */
   async loadHistory(): Promise<void> {
-    const olderRecords = await this.cache.loadOlder();
+    const records = await this.cache.loadOlder(this.state.getState().confirmed.records);
     const { confirmed, cursor } = this.state.getState();
     this.updateData({
-      confirmed: { ...confirmed, records: mergeRecords(confirmed.records, olderRecords) },
+      confirmed: { ...confirmed, records },
       cursor: this.cache.hasCorruptShard ? 0 : cursor,
       isHistoryLoaded: true,
     });

@@ -4,7 +4,6 @@ import {
   profileSchema,
   RECORD_KINDS,
   type RecordKind,
-  type RecordLists,
   type SyncPage,
 } from '@hoopfed/core';
 import { chunk, partition } from 'es-toolkit';
@@ -13,12 +12,12 @@ import { z } from 'zod';
 import type { AccountStorage } from './accountStorage';
 import type { PlayerData } from './outbox';
 import { getMonth } from './recordCollection';
-import { type AnyRecord, EMPTY_RECORD_SET, mergeRecords, type RecordSet } from './recordSet';
+import { type AnyRecord, EMPTY_RECORD_SET, type RecordSet, RecordSetBuilder } from './recordSet';
 
 const SYNC_STATE_KEY = 'sync';
 const SHARD_KEY_PREFIX = 'records/';
 /** Bounds the time for which parsing blocks the JavaScript thread. */
-const SHARDS_PER_READ = 12;
+const SHARDS_PER_READ = 6;
 
 const syncStateSchema = z.object({ cursor: z.int(), profile: profileSchema });
 const shardSchema = z.array(
@@ -64,12 +63,12 @@ export class RecordCache {
     });
     this.olderShardKeys = olderKeys;
     const syncState = syncStateSchema.safeParse(storedState).data ?? { cursor: 0, profile: null };
-    return { ...syncState, records: mergeRecords(EMPTY_RECORD_SET, await this.readShards(recentKeys)) };
+    return { ...syncState, records: await this.addShards(EMPTY_RECORD_SET, recentKeys) };
   }
 
-  /** Loads the months that `loadRecent` skipped. */
-  loadOlder(): Promise<RecordLists> {
-    return this.readShards(this.olderShardKeys);
+  /** Returns `records` plus the months that `loadRecent` skipped. */
+  loadOlder(records: RecordSet): Promise<RecordSet> {
+    return this.addShards(records, this.olderShardKeys);
   }
 
   /** Marks the shards that `page` changes, including the shard that a moved or deleted record leaves. */
@@ -102,22 +101,21 @@ export class RecordCache {
     await this.storage.deleteKeys([SYNC_STATE_KEY, ...(await this.storage.listKeys(SHARD_KEY_PREFIX))]);
   }
 
-  private async readShards(shardKeys: string[]): Promise<RecordLists> {
-    const lists: Partial<Record<RecordKind, AnyRecord[]>> = {};
+  private async addShards(base: RecordSet, shardKeys: string[]): Promise<RecordSet> {
+    const builder = new RecordSetBuilder(base);
     for (const keys of chunk(shardKeys, SHARDS_PER_READ)) {
       const values = await this.storage.readValues(keys).catch(() => []);
       keys.forEach((key, index) => {
         const shard = shardSchema.safeParse(values[index]);
         const { kind } = parseShardKey(key);
-        lists[kind] ??= [];
         if (shard.success) {
-          lists[kind].push(...shard.data);
+          for (const record of shard.data) builder.setRecord(kind, record);
         } else {
           this.hasCorruptShard = true;
           this.dirtyShardKeys.add(key);
         }
       });
     }
-    return lists as RecordLists;
+    return builder.build();
   }
 }
