@@ -1,5 +1,5 @@
-import { MEAL_SLOT_LABELS, MEAL_SLOTS, type MealChange, type ScoredMeal } from '@hoopfed/core';
-import { type ReactElement, useState } from 'react';
+import { MEAL_SLOT_LABELS, MEAL_SLOTS, type MealChange, type MealSlot, type ScoredMeal } from '@hoopfed/core';
+import { memo, type ReactElement, useState } from 'react';
 
 import { GroupLabel, IconTile, RowCard, SingleChoiceChips } from '@/components/ui';
 import { formatRelativeDate, formatTime } from '@/format';
@@ -13,13 +13,7 @@ export function MealTiming({ meal, onChange }: { meal: ScoredMeal; onChange(chan
   return (
     <>
       <GroupLabel text="Scored as" />
-      <SingleChoiceChips
-        label="Scored as"
-        options={MEAL_SLOTS}
-        getTitle={(slot) => MEAL_SLOT_LABELS[slot]}
-        value={meal.slot}
-        onChange={(slot) => onChange({ slot })}
-      />
+      <SlotChips value={meal.slot} onChange={onChange} />
       <RowCard
         title="Time eaten"
         subtitle={`${formatRelativeDate(meal.localDate, today)} · ${formatTime(meal.takenAt, meal.timeZone)}`}
@@ -36,3 +30,20 @@ export function MealTiming({ meal, onChange }: { meal: ScoredMeal; onChange(chan
     </>
   );
 }
+
+interface SlotChipsProps {
+  value: MealSlot;
+  onChange(change: MealChange): void;
+}
+
+const SlotChips = memo(function SlotChips({ value, onChange }: SlotChipsProps): ReactElement {
+  return (
+    <SingleChoiceChips
+      label="Scored as"
+      options={MEAL_SLOTS}
+      getTitle={(slot) => MEAL_SLOT_LABELS[slot]}
+      value={value}
+      onChange={(slot) => onChange({ slot })}
+    />
+  );
+});

@@ -1,6 +1,6 @@
 import { buildMealItem, formatFoodWeight, type ItemEdit, type MealItem } from '@hoopfed/core';
 import { sumBy } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Divider, Row, Text } from '@/components/ui';
@@ -20,28 +20,11 @@ const SCALE_OPTIONS = [
 /** One-tap corrections for what a photo cannot show: hidden extras and the size of the whole plate. */
 export function PlateAdjustments({ items, onEdit }: { items: MealItem[]; onEdit(edit: ItemEdit): void }): ReactElement {
   const { units } = useProfile();
-  const catalog = useFoodCatalog();
   const totalGrams = sumBy(items, (item) => item.grams);
   return (
     <Card>
       <Text variant="strong">Anything mixed in?</Text>
-      <View style={styles.buttons}>
-        {MEAL_EXTRAS.map(({ title, ...input }) => {
-          const food = catalog?.findFood(input.foodId);
-          return (
-            <Button
-              key={title}
-              title={title}
-              label={`Add ${title.toLowerCase()}`}
-              icon="plus"
-              variant="tinted"
-              disabled={!food}
-              onPress={() => food && onEdit({ type: 'add', item: buildMealItem(food, input) })}
-              style={styles.button}
-            />
-          );
-        })}
-      </View>
+      <ExtraButtons onEdit={onEdit} />
       <View style={styles.divider}>
         <Divider />
       </View>
@@ -51,21 +34,54 @@ export function PlateAdjustments({ items, onEdit }: { items: MealItem[]; onEdit(
           About {formatFoodWeight(totalGrams, units)}
         </Text>
       </Row>
-      <View style={styles.buttons}>
-        {SCALE_OPTIONS.map(({ title, factor }) => (
-          <Button
-            key={title}
-            title={title}
-            label={`${title}, whole plate`}
-            variant="neutral"
-            onPress={() => onEdit({ type: 'scale', factor })}
-            style={styles.button}
-          />
-        ))}
-      </View>
+      <ScaleButtons onEdit={onEdit} />
     </Card>
   );
 }
+
+interface ButtonRowProps {
+  onEdit(edit: ItemEdit): void;
+}
+
+const ExtraButtons = memo(function ExtraButtons({ onEdit }: ButtonRowProps): ReactElement {
+  const catalog = useFoodCatalog();
+  return (
+    <View style={styles.buttons}>
+      {MEAL_EXTRAS.map(({ title, ...input }) => {
+        const food = catalog?.findFood(input.foodId);
+        return (
+          <Button
+            key={title}
+            title={title}
+            label={`Add ${title.toLowerCase()}`}
+            icon="plus"
+            variant="tinted"
+            disabled={!food}
+            onPress={() => food && onEdit({ type: 'add', item: buildMealItem(food, input) })}
+            style={styles.button}
+          />
+        );
+      })}
+    </View>
+  );
+});
+
+const ScaleButtons = memo(function ScaleButtons({ onEdit }: ButtonRowProps): ReactElement {
+  return (
+    <View style={styles.buttons}>
+      {SCALE_OPTIONS.map(({ title, factor }) => (
+        <Button
+          key={title}
+          title={title}
+          label={`${title}, whole plate`}
+          variant="neutral"
+          onPress={() => onEdit({ type: 'scale', factor })}
+          style={styles.button}
+        />
+      ))}
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

@@ -9,7 +9,7 @@ import {
   type MealItem,
   type MealSlot,
 } from '@hoopfed/core';
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { showErrorToast } from '@/components/ui';
 import { playTapHaptic } from '@/haptics';
@@ -35,36 +35,50 @@ function findBetterSlot(meal: Meal | undefined): MealSlot | null {
 /** Saves each correction as it is made, and reports a failure in a toast. */
 export function useMealEditor(mealId: string): MealEditor {
   const store = usePlayerStore();
-  const [undoStack, setUndoStack] = useState<MealItem[][]>([]);
+  // A ref, because state would render the whole screen a second time after each edit.
+  const undoStackRef = useRef<MealItem[][]>([]);
+  const [canUndo, setCanUndo] = useState(false);
   const [suggestedSlot, setSuggestedSlot] = useState<MealSlot | null>(null);
 
-  function applyChange(change: MealChange): void {
-    playTapHaptic();
-    setSuggestedSlot(null);
-    editMeal(store, mealId, change).catch(showErrorToast);
-  }
+  const applyChange = useCallback(
+    (change: MealChange): void => {
+      playTapHaptic();
+      setSuggestedSlot(null);
+      editMeal(store, mealId, change).catch(showErrorToast);
+    },
+    [store, mealId],
+  );
 
-  async function saveItemEdit(edit: ItemEdit): Promise<void> {
-    let previousItems: MealItem[] = [];
-    await editMeal(store, mealId, ({ items }) => {
-      previousItems = items;
-      return { items: applyItemEdit(items, edit) };
-    });
-    if (previousItems.length > 0) setUndoStack((stack) => [...stack, previousItems]);
-    if (edit.type === 'replace' || edit.type === 'replaceAll') {
-      setSuggestedSlot(findBetterSlot(store.getRecords().meals.get(mealId)));
-    }
-  }
+  const saveItemEdit = useCallback(
+    async (edit: ItemEdit): Promise<void> => {
+      let previousItems: MealItem[] = [];
+      await editMeal(store, mealId, ({ items }) => {
+        previousItems = items;
+        return { items: applyItemEdit(items, edit) };
+      });
+      if (previousItems.length > 0) {
+        undoStackRef.current.push(previousItems);
+        setCanUndo(true);
+      }
+      if (edit.type === 'replace' || edit.type === 'replaceAll') {
+        setSuggestedSlot(findBetterSlot(store.getRecords().meals.get(mealId)));
+      }
+    },
+    [store, mealId],
+  );
 
-  function editItems(edit: ItemEdit): void {
-    playTapHaptic();
-    saveItemEdit(edit).catch(showErrorToast);
-  }
+  const editItems = useCallback(
+    (edit: ItemEdit): void => {
+      playTapHaptic();
+      saveItemEdit(edit).catch(showErrorToast);
+    },
+    [saveItemEdit],
+  );
 
   function undoItemEdit(): void {
-    applyChange({ items: undoStack.at(-1) });
-    setUndoStack(undoStack.slice(0, -1));
+    applyChange({ items: undoStackRef.current.pop() });
+    setCanUndo(undoStackRef.current.length > 0);
   }
 
-  return { editItems, applyChange, suggestedSlot, undoItemEdit: undoStack.length > 0 ? undoItemEdit : null };
+  return { editItems, applyChange, suggestedSlot, undoItemEdit: canUndo ? undoItemEdit : null };
 }

@@ -1,5 +1,5 @@
 import { BODY_REGION_LABELS, type BodyRegion } from '@hoopfed/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Body, { type Slug } from 'react-native-body-highlighter';
 import { z } from 'zod';
@@ -42,8 +42,8 @@ const PRIMARY_REGION_COUNT = 2;
 const FIGURE_SCALE = 0.56;
 const figureSchema = z.enum(['male', 'female']).catch('male');
 
-/** `regions` are ordered from the most to the least loaded. */
-export function BodyMap({ regions }: { regions: BodyRegion[] }): ReactElement {
+/** `regions` are ordered from the most to the least loaded. Memoized, because the figures have many paths. */
+export const BodyMap = memo(function BodyMap({ regions }: { regions: BodyRegion[] }): ReactElement {
   const colors = useColors();
   const [figure, setFigure] = useStoredValue('training/figure', figureSchema);
   const otherFigure = figure === 'female' ? 'male' : 'female';
@@ -91,7 +91,7 @@ export function BodyMap({ regions }: { regions: BodyRegion[] }): ReactElement {
       </Card>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   map: { flexWrap: 'wrap', justifyContent: 'space-evenly', rowGap: SPACING.gap },

@@ -1,6 +1,6 @@
 import { type CourtPoint, type DiagramPath, type DrillDiagram, HALF_COURT_FT } from '@hoopfed/core';
 import { compact, uniq } from 'es-toolkit';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Polygon, Polyline, Text as SvgText } from 'react-native-svg';
 
@@ -25,7 +25,8 @@ const LEGEND_POINTS: CourtPoint[] = [
 /** Android lays out very small font sizes incorrectly, so spot numbers are drawn large and scaled down. */
 const NUMBER_SCALE = 0.1;
 
-export function CourtDiagram({ diagram }: { diagram: DrillDiagram }): ReactElement {
+/** Memoized, so that completing a drill does not redraw the court. */
+export const CourtDiagram = memo(function CourtDiagram({ diagram }: { diagram: DrillDiagram }): ReactElement {
   const { spots, cones, paths } = diagram;
   const visibleLength = getVisibleLength(diagram);
   const pathKinds = uniq(paths.map((path) => path.kind));
@@ -73,7 +74,7 @@ export function CourtDiagram({ diagram }: { diagram: DrillDiagram }): ReactEleme
       </Row>
     </Card>
   );
-}
+});
 
 function PathMark({ path }: { path: DiagramPath }): ReactElement {
   const colors = useColors();
