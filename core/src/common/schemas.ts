@@ -23,10 +23,18 @@ export const instantSchema = z.iso
 /** `changedAt` is when the player made a change that was queued. It defaults to the time of the request. */
 export const queuedChangeSchema = z.object({ changedAt: instantSchema.optional() });
 
+const knownTimeZones = new Set<string>();
+
+/** Caches valid names, because `Intl` is slow and most writes carry a time zone. */
+function isKnownTimeZone(timeZone: string): boolean {
+  if (!knownTimeZones.has(timeZone) && !Number.isNaN(getTimezoneOffset(timeZone))) knownTimeZones.add(timeZone);
+  return knownTimeZones.has(timeZone);
+}
+
 export const timeZoneSchema = z
   .string()
   .regex(TIME_ZONE_NAME_PATTERN, { error: 'Unknown time zone.', abort: true })
-  .refine((timeZone) => !Number.isNaN(getTimezoneOffset(timeZone)), 'Unknown time zone.');
+  .refine(isKnownTimeZone, 'Unknown time zone.');
 
 /** One line of user-entered text with whitespace collapsed. */
 export const textSchema = z
