@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import { DAY_MS, type Instant } from '@hoopfed/core';
+import { DAY_MS } from '@hoopfed/core';
 
 import { type Queryable, queryFirstRow, queryRows } from '../database/pool';
 
@@ -9,9 +9,7 @@ const SESSION_LIFETIME_MS = 90 * DAY_MS;
 const RENEWAL_INTERVAL_MS = DAY_MS;
 
 export interface ActiveSession {
-  tokenHash: Buffer;
   accountId: string;
-  expiresAt: Instant;
   /** Null until onboarding creates the profile. */
   profileId: string | null;
   /** The profile's current revision, or 0 without a profile. */
@@ -43,19 +41,20 @@ export async function createSession(database: Queryable, accountId: string, now:
 
 /** Finds the unexpired session of `token` and extends its expiry. */
 export async function resumeSession(database: Queryable, token: string, now: Date): Promise<ActiveSession | undefined> {
-  const session = await queryFirstRow<ActiveSession>(
+  const tokenHash = hashToken(token);
+  const renewalThreshold = new Date(now.getTime() + SESSION_LIFETIME_MS - RENEWAL_INTERVAL_MS);
+  const session = await queryFirstRow<ActiveSession & { needsRenewal: boolean }>(
     database,
-    `SELECT token_hash AS "tokenHash", account_id AS "accountId", expires_at AS "expiresAt",
-            profiles.id AS "profileId", coalesce(profiles.rev, 0) AS revision
+    `SELECT account_id AS "accountId", profiles.id AS "profileId", coalesce(profiles.rev, 0) AS revision,
+            expires_at <= $3 AS "needsRenewal"
      FROM sessions LEFT JOIN profiles ON profiles.auth_id = sessions.account_id
      WHERE token_hash = $1 AND expires_at > $2`,
-    [hashToken(token), now],
+    [tokenHash, now.toISOString(), renewalThreshold.toISOString()],
   );
-  const renewedExpiry = getSessionExpiry(now);
-  if (session && renewedExpiry.getTime() - Date.parse(session.expiresAt) >= RENEWAL_INTERVAL_MS) {
+  if (session?.needsRenewal) {
     await queryRows(database, 'UPDATE sessions SET expires_at = $2 WHERE token_hash = $1', [
-      session.tokenHash,
-      renewedExpiry,
+      tokenHash,
+      getSessionExpiry(now),
     ]);
   }
   return session;

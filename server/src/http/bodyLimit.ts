@@ -18,9 +18,9 @@ export function limitBodySize(): MiddlewareHandler {
     `That photo is too large. The limit is ${LIMITS.photoBytes / 2 ** 20} MB.`,
   );
   return (context, next) => {
+    if (context.req.method === 'GET') return next();
     // `bodyLimit` wraps the body in a web stream, which costs more than a small write. Node enforces Content-Length.
-    const hasSmallBody = Number(context.req.header('Content-Length')) <= LIMITS.jsonBodyBytes;
-    if (context.req.method === 'GET' || hasSmallBody) return next();
+    if (Number(context.req.header('Content-Length')) <= LIMITS.jsonBodyBytes) return next();
     return context.req.path === '/meals' ? limitPhotoUpload(context, next) : limitJsonBody(context, next);
   };
 }
