@@ -10,6 +10,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+// The real hook updates hidden screens from a timer, outside `act`.
+jest.mock('@/store/useScreenSubscription', () => ({ useScreenSubscription: (state) => state.subscribe }));
 
 configure({ asyncUtilTimeout: 30_000 });
 notifyManager.setNotifyFunction((notifyObservers) => act(notifyObservers));
