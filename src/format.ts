@@ -1,4 +1,11 @@
-import { countDaysBetween, DomainError, getLocalTime, type Instant, type LocalDate } from '@hoopfed/core';
+import {
+  countDaysBetween,
+  DomainError,
+  getLocalTime,
+  type Instant,
+  type LocalDate,
+  WEEKDAY_NAMES,
+} from '@hoopfed/core';
 import { format, parseISO } from 'date-fns';
 
 import { ApiError } from './services/api';
@@ -24,6 +31,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
 /** `pattern` is a date-fns format. The default gives "Fri, Jan 8". */
 export function formatDate(date: LocalDate, pattern = 'EEE, MMM d'): string {
   return format(parseISO(date), pattern);
+}
+
+/** 0 → "Mon" */
+export function formatShortWeekday(dayIndex: number): string {
+  return WEEKDAY_NAMES[dayIndex].slice(0, 3);
 }
 
 /** Returns "Yesterday", "Today", "Tomorrow" or the formatted date. */

@@ -45,7 +45,7 @@ export default function LeaderboardRoute(): ReactElement {
               <Banner
                 icon="cloud-off-outline"
                 message="Couldn’t refresh. These are the last standings we loaded."
-                action={{ title: 'Retry', onPress: query.refetch }}
+                action={{ title: 'Try again', onPress: query.refetch }}
               />
             )}
             {rows.length > 0 && <GroupLabel text={`Top ${LEADERBOARD_SIZE} by XP`} />}

@@ -1,11 +1,11 @@
-import { addLocalDays, DAYS_PER_WEEK, getDayIndex, getWeekStart, type LocalDate } from '@hoopfed/core';
-import { sortBy } from 'es-toolkit';
-import { type ReactElement, useState } from 'react';
+import { getDayIndex, getWeekStart, type LocalDate } from '@hoopfed/core';
+import type { ReactElement } from 'react';
 
 import { openSetup } from '@/components/mealPlans/openSetup';
-import { useCanEditWeek } from '@/components/mealPlans/planHooks';
-import { UnplannedWeek } from '@/components/mealPlans/UnplannedWeek';
+import { UnplannedMealWeek } from '@/components/mealPlans/UnplannedMealWeek';
 import { WeekOverview } from '@/components/mealPlans/WeekOverview';
+import { useCanEditWeek } from '@/components/plans/useCanEditWeek';
+import { useWeekSelection } from '@/components/plans/useWeekSelection';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 import { Button, Screen, WeekNavigator } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
@@ -23,16 +23,13 @@ export default function FuelRoute(): ReactElement {
 function FuelTab({ today }: { today: LocalDate }): ReactElement {
   const store = usePlayerStore();
   const { isPro } = useProfile();
-  const currentWeekStart = getWeekStart(today);
-  const nextWeekStart = addLocalDays(currentWeekStart, DAYS_PER_WEEK);
-  const [weekStart, setWeekStart] = useState(currentWeekStart);
+  const plans = useRecords('mealPlans');
+  const { weekStart, setWeekStart, plan, firstWeekStart, nextWeekStart, hasNextWeekPlan } = useWeekSelection(
+    plans,
+    today,
+  );
   const canEdit = useCanEditWeek(weekStart);
-
-  const plans = sortBy(useRecords('mealPlans'), ['weekStart']);
-  const plan = plans.find((candidate) => candidate.weekStart === weekStart);
-  const oldestPastPlan = plans.find((candidate) => candidate.weekStart < currentWeekStart);
-  const hasNextWeekPlan = plans.some((candidate) => candidate.weekStart === nextWeekStart);
-  const isLateInWeek = weekStart === currentWeekStart && getDayIndex(today) >= NEXT_WEEK_OFFER_DAY_INDEX;
+  const isLateInWeek = weekStart === getWeekStart(today) && getDayIndex(today) >= NEXT_WEEK_OFFER_DAY_INDEX;
 
   function openNextWeekSetup(): void {
     setWeekStart(nextWeekStart);
@@ -58,7 +55,7 @@ function FuelTab({ today }: { today: LocalDate }): ReactElement {
         <WeekNavigator
           weekStart={weekStart}
           onChange={setWeekStart}
-          firstWeekStart={oldestPastPlan?.weekStart ?? currentWeekStart}
+          firstWeekStart={firstWeekStart}
           lastWeekStart={nextWeekStart}
         />
       )}
@@ -68,7 +65,7 @@ function FuelTab({ today }: { today: LocalDate }): ReactElement {
           <WeekOverview plan={plan} />
         </>
       ) : (
-        <UnplannedWeek weekStart={weekStart} secondaryAction={nextWeekButton} />
+        <UnplannedMealWeek weekStart={weekStart} secondaryAction={nextWeekButton} />
       )}
     </Screen>
   );

@@ -7,7 +7,6 @@ import { DayMeals } from '@/components/home/DayMeals';
 import { DayNavigator } from '@/components/home/DayNavigator';
 import { DayOverview } from '@/components/home/DayOverview';
 import { DayPrompts } from '@/components/home/DayPrompts';
-import { FloatingButton } from '@/components/home/FloatingButton';
 import { ScoreChart } from '@/components/home/ScoreChart';
 import { StatusTiles } from '@/components/home/StatusTiles';
 import { useSelectedDate } from '@/components/home/useSelectedDate';
@@ -16,6 +15,8 @@ import { Screen } from '@/components/ui';
 import { formatRelativeDate } from '@/format';
 import { useToday } from '@/hooks/useClock';
 import { usePlayerStore } from '@/store/hooks';
+
+const SCAN_ACTION = { title: 'Scan', icon: 'camera', onPress: () => router.navigate('/scan') } as const;
 
 /** Subscribes to no records, so that a write re-renders only the cards that show it. */
 export default function HomeRoute(): ReactElement {
@@ -40,7 +41,7 @@ export default function HomeRoute(): ReactElement {
       ]}
       onBack={isToday ? null : () => setDate(today)}
       onRefresh={() => store.sync()}
-      floatingAction={isToday && <FloatingButton title="Scan" icon="camera" onPress={() => router.navigate('/scan')} />}
+      floatingAction={isToday ? SCAN_ACTION : undefined}
       scrollRef={scrollRef}
     >
       <SyncBanners />

@@ -3,7 +3,6 @@ import { sortBy } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { FloatingButton } from '@/components/home/FloatingButton';
 import { BlockedRemindersBanner } from '@/components/schedule/BlockedRemindersBanner';
 import { PracticeOffer } from '@/components/schedule/PracticeOffer';
 import { ScheduleDay } from '@/components/schedule/ScheduleDay';
@@ -25,22 +24,15 @@ export default function ScheduleRoute(): ReactElement {
   const orderedEvents = sortBy(eventsFromWeekStart, ['startsAt']);
   const isCurrentWeek = weekStart === getWeekStart(today);
   const isScheduleEmpty = isCurrentWeek && orderedEvents.length === 0;
+  const addAction = {
+    title: 'Add',
+    label: 'Add a game or practice',
+    icon: 'plus',
+    onPress: () => router.navigate(`/events/new?date=${isCurrentWeek ? today : weekStart}`),
+  } as const;
 
   return (
-    <Screen
-      title="Schedule"
-      onRefresh={() => store.sync()}
-      floatingAction={
-        !isScheduleEmpty && (
-          <FloatingButton
-            title="Add"
-            label="Add a game or practice"
-            icon="plus"
-            onPress={() => router.navigate(`/events/new?date=${isCurrentWeek ? today : weekStart}`)}
-          />
-        )
-      }
-    >
+    <Screen title="Schedule" onRefresh={() => store.sync()} floatingAction={isScheduleEmpty ? undefined : addAction}>
       <SyncBanners />
       <BlockedRemindersBanner />
       <WeekNavigator weekStart={weekStart} onChange={(nextWeekStart) => router.setParams({ date: nextWeekStart })} />

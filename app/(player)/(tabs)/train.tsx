@@ -1,13 +1,13 @@
-import { addLocalDays, DAYS_PER_WEEK, getDayIndex, getWeekStart, type LocalDate } from '@hoopfed/core';
-import { sortBy } from 'es-toolkit';
+import { getDayIndex, type LocalDate } from '@hoopfed/core';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
+import { useCanEditWeek } from '@/components/plans/useCanEditWeek';
+import { useWeekSelection } from '@/components/plans/useWeekSelection';
 import { SyncBanners } from '@/components/sync/SyncBanners';
-import { EmptyWeek } from '@/components/training/EmptyWeek';
 import { TrainingWeek } from '@/components/training/TrainingWeek';
+import { UnplannedTrainingWeek } from '@/components/training/UnplannedTrainingWeek';
 import { Button, Screen, WeekNavigator } from '@/components/ui';
-import { useWeekAccess } from '@/components/training/useWeekAccess';
 import { useToday } from '@/hooks/useClock';
 import { usePlayerStore, useProfile, useRecords } from '@/store/hooks';
 
@@ -23,14 +23,12 @@ export default function TrainRoute(): ReactElement {
 function TrainTab({ today }: { today: LocalDate }): ReactElement {
   const store = usePlayerStore();
   const { isPro } = useProfile();
-  const currentWeekStart = getWeekStart(today);
-  const nextWeekStart = addLocalDays(currentWeekStart, DAYS_PER_WEEK);
-  const [weekStart, setWeekStart] = useState(currentWeekStart);
-  const { canEdit } = useWeekAccess(weekStart);
-
-  const plans = sortBy(useRecords('trainingPlans'), ['weekStart']);
-  const plan = plans.find((candidate) => candidate.weekStart === weekStart);
-  const hasNextWeekPlan = plans.some((candidate) => candidate.weekStart === nextWeekStart);
+  const plans = useRecords('trainingPlans');
+  const { weekStart, setWeekStart, plan, firstWeekStart, nextWeekStart, hasNextWeekPlan } = useWeekSelection(
+    plans,
+    today,
+  );
+  const canEdit = useCanEditWeek(weekStart);
   const isShortWeek = plan !== undefined && plan.sessions.length < plan.days;
   const offersNextWeek =
     canEdit && !hasNextWeekPlan && (isShortWeek || getDayIndex(today) >= NEXT_WEEK_OFFER_DAY_INDEX);
@@ -53,9 +51,7 @@ function TrainTab({ today }: { today: LocalDate }): ReactElement {
         <WeekNavigator
           weekStart={weekStart}
           onChange={setWeekStart}
-          firstWeekStart={
-            plans.find((candidate) => candidate.weekStart < currentWeekStart)?.weekStart ?? currentWeekStart
-          }
+          firstWeekStart={firstWeekStart}
           lastWeekStart={nextWeekStart}
         />
       )}
@@ -70,7 +66,11 @@ function TrainTab({ today }: { today: LocalDate }): ReactElement {
           }
         />
       ) : (
-        <EmptyWeek weekStart={weekStart} hasOtherPlans={plans.length > 0} onSetUp={() => openSetup(weekStart)} />
+        <UnplannedTrainingWeek
+          weekStart={weekStart}
+          hasOtherPlans={plans.length > 0}
+          onSetUp={() => openSetup(weekStart)}
+        />
       )}
     </Screen>
   );

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import { GameForm } from '@/components/games/GameForm';
 import { formatGameTitle } from '@/components/games/gameText';
-import { Badge, Banner, Button, RowCard, Screen, StatusView } from '@/components/ui';
+import { MissingRecordScreen } from '@/components/sync/MissingRecordScreen';
+import { Badge, Banner, RowCard } from '@/components/ui';
 import { formatDate } from '@/format';
-import { navigateBack } from '@/navigation';
-import { usePlayerState, useRecord, useRejectedEntries } from '@/store/hooks';
+import { useRecord, useRejectedEntries } from '@/store/hooks';
 
 const CONFLICT_MESSAGE =
   'This game already has a box score from another phone. Save this one as a separate game, or delete it.';
@@ -14,20 +14,19 @@ const CONFLICT_MESSAGE =
 export default function EditGameRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const game = useRecord('gameLogs', id);
-  const isHistoryLoaded = usePlayerState((state) => state.isHistoryLoaded);
   const rejection = useRejectedEntries().find((entry) => entry.recordKey === id)?.rejection;
 
   if (!game) {
     return (
-      <Screen title="Game Log">
-        {isHistoryLoaded ? (
-          <StatusView art="trophy-broken" title="This game is gone" message="It was deleted here or on another phone.">
-            <Button title="Go back" onPress={navigateBack} />
-          </StatusView>
-        ) : (
-          <StatusView art="trophy" title="Loading your game" isLoading />
-        )}
-      </Screen>
+      <MissingRecordScreen
+        title="Game Log"
+        loadingStatus={{ art: 'trophy', title: 'Loading your game' }}
+        missingStatus={{
+          art: 'trophy-broken',
+          title: 'This game is gone',
+          message: 'It was deleted here or on another phone.',
+        }}
+      />
     );
   }
 

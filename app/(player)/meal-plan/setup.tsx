@@ -2,14 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   buildMealPlanFormValues,
   getDefaultMealPlanSetup,
-  getWeekStart,
   mealPlanFormSchema,
   type MealPlanSetup,
 } from '@hoopfed/core';
-import { useMutation } from '@tanstack/react-query';
-import { sortBy } from 'es-toolkit';
 import { getLocales } from 'expo-localization';
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -17,83 +13,49 @@ import { FuelPreview } from '@/components/mealPlans/FuelPreview';
 import { formatRemainingDays } from '@/components/mealPlans/mealDisplay';
 import { useFirstPlannableDay } from '@/components/mealPlans/planHooks';
 import { SetupFields } from '@/components/mealPlans/SetupFields';
-import { OfflineBanner } from '@/components/sync/SyncBanners';
-import { Banner, Button, Screen, StatusView } from '@/components/ui';
-import { formatError } from '@/format';
-import { playSuccessHaptic } from '@/haptics';
-import { useToday } from '@/hooks/useClock';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { PlanSetupScreen } from '@/components/plans/PlanSetupScreen';
+import { usePlanBuild } from '@/components/plans/usePlanBuild';
+import { useSetupWeek } from '@/components/plans/useSetupWeek';
+import { Banner, StatusView } from '@/components/ui';
 import { requestMealPlan, saveDietaryNeeds } from '@/store/actions/mealPlans';
-import { usePlayerState, usePlayerStore, useProfile, useRecords } from '@/store/hooks';
+import { usePlayerStore, useProfile, useRecords } from '@/store/hooks';
 
 export default function MealPlanSetupRoute(): ReactElement {
   const store = usePlayerStore();
-  const { isPro, dietaryNeeds } = useProfile();
-  const isOffline = usePlayerState((state) => state.isOffline);
-  const today = useToday();
-  const currentWeekStart = getWeekStart(today);
-  const { weekStart = currentWeekStart } = useLocalSearchParams<{ weekStart?: string }>();
-  const plans = sortBy(useRecords('mealPlans'), ['weekStart']);
-  const existingPlan = plans.find((plan) => plan.weekStart === weekStart);
-  const initialSetup = existingPlan ?? plans.at(-1) ?? getDefaultMealPlanSetup(getLocales()[0].regionCode);
-  const title = weekStart === currentWeekStart ? 'Fuel this week' : 'Fuel next week';
-  const scopeMessage = describeScope(useFirstPlannableDay(weekStart), existingPlan !== undefined);
-
+  const { dietaryNeeds } = useProfile();
+  const { weekStart, isCurrentWeek, isRebuild, previousPlan } = useSetupWeek(useRecords('mealPlans'));
+  const initialSetup = previousPlan ?? getDefaultMealPlanSetup(getLocales()[0].regionCode);
+  const scopeMessage = describeScope(useFirstPlannableDay(weekStart), isRebuild);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(mealPlanFormSchema),
     defaultValues: buildMealPlanFormValues(initialSetup, dietaryNeeds),
     mode: 'onChange',
   });
-  const build = useMutation({
-    async mutationFn(setup: MealPlanSetup) {
-      await saveDietaryNeeds(store, setup.dietary);
-      await requestMealPlan(store, { ...setup, weekStart });
-    },
+  const build = usePlanBuild('/fuel', async (setup: MealPlanSetup) => {
+    await saveDietaryNeeds(store, setup.dietary);
+    await requestMealPlan(store, { ...setup, weekStart });
   });
-  const isBuilding = build.isPending || build.isSuccess;
-  useDiscardGuard(formState.isDirty && !isBuilding);
 
-  function showBuiltWeek(): void {
-    playSuccessHaptic();
-    router.dismissTo('/fuel');
-  }
-
-  if (!isPro) {
-    return (
-      <Screen title={title}>
-        <FuelPreview />
-      </Screen>
-    );
-  }
-  if (isBuilding) {
-    return (
-      <Screen title={title}>
+  return (
+    <PlanSetupScreen
+      title={isCurrentWeek ? 'Fuel this week' : 'Fuel next week'}
+      build={build}
+      isRebuild={isRebuild}
+      hasUnsavedChanges={formState.isDirty}
+      preview={<FuelPreview />}
+      progress={
         <StatusView
           art="chef-hat"
           title="Building your week"
           message="Picking meals around your games, then writing your shopping list and prep guide."
           isLoading
         />
-      </Screen>
-    );
-  }
-  return (
-    <Screen
-      title={title}
-      footer={
-        <>
-          <OfflineBanner message="Connect to build your week." />
-          {build.isError && !isOffline && <Banner tone="error" message={formatError(build.error)} />}
-          <Button
-            title={existingPlan ? 'Rebuild my week' : 'Build my week'}
-            onPress={handleSubmit((setup) => build.mutate(setup, { onSuccess: showBuiltWeek }))}
-          />
-        </>
       }
+      onSubmit={handleSubmit(build.startBuild)}
     >
       {scopeMessage !== null && <Banner tone="muted" message={scopeMessage} />}
       <SetupFields control={control} />
-    </Screen>
+    </PlanSetupScreen>
   );
 }
 

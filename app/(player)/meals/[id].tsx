@@ -4,15 +4,14 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { MealResult } from '@/components/meals/MealResult';
-import { Button, Screen, showErrorToast, StatusView } from '@/components/ui';
-import { navigateBack } from '@/navigation';
+import { MissingRecordScreen } from '@/components/sync/MissingRecordScreen';
+import { showErrorToast } from '@/components/ui';
 import { deleteMeal } from '@/store/actions/meals';
-import { usePlayerState, usePlayerStore, useRecord } from '@/store/hooks';
+import { usePlayerStore, useRecord } from '@/store/hooks';
 
 export default function MealRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const store = usePlayerStore();
-  const isHistoryLoaded = usePlayerState((state) => state.isHistoryLoaded);
   const deletion = useMutation({
     mutationFn: (meal: Meal) => deleteMeal(store, meal.id),
     onError: showErrorToast,
@@ -27,14 +26,14 @@ export default function MealRoute(): ReactElement {
     );
   }
   return (
-    <Screen title="Your meal">
-      {isHistoryLoaded ? (
-        <StatusView art="silverware-fork-knife" title="This meal is gone" message="It was deleted or discarded.">
-          <Button title="Done" onPress={navigateBack} />
-        </StatusView>
-      ) : (
-        <StatusView art="silverware-fork-knife" title="Loading your meal" isLoading />
-      )}
-    </Screen>
+    <MissingRecordScreen
+      title="Your meal"
+      loadingStatus={{ art: 'silverware-fork-knife', title: 'Loading your meal' }}
+      missingStatus={{
+        art: 'silverware-fork-knife',
+        title: 'This meal is gone',
+        message: 'It was deleted or discarded.',
+      }}
+    />
   );
 }

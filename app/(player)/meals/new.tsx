@@ -24,7 +24,7 @@ const RECENT_MEAL_COUNT = 6;
 export default function NewMealRoute(): ReactElement {
   const store = usePlayerStore();
   const scansLeft = useScansLeft();
-  const scrollView = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const [mealId] = useState(() => store.services.createId());
   const [query, setQuery] = useState('');
   const [items, setItems] = useState<MealItem[]>([]);
@@ -55,7 +55,7 @@ export default function NewMealRoute(): ReactElement {
   function addItem(item: MealItem): void {
     editItems({ type: 'add', item });
     setQuery('');
-    scrollView.current?.scrollTo({ y: 0 });
+    scrollRef.current?.scrollTo({ y: 0 });
   }
 
   if (scansLeft === 0 && !isSaving) {
@@ -70,7 +70,7 @@ export default function NewMealRoute(): ReactElement {
   return (
     <Screen
       title={TITLE}
-      scrollRef={scrollView}
+      scrollRef={scrollRef}
       footer={
         items.length > 0 && (
           <Button

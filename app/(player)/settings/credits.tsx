@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { Topic } from '@/components/settings/TopicList';
 import { TopicScreen } from '@/components/settings/TopicScreen';
+import type { Topic } from '@/components/ui';
 
 const PHOTO_SET_CREDITS = [
   'Nutrition5k, by Thames and others, 2021 (CC BY 4.0).',

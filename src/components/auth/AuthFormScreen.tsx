@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, Card, Icon, type IconName, Row, Screen, Text } from '@/components/ui';
+import { Banner, Button, Card, CoverPanel, Icon, type IconName, Row, Screen, Text } from '@/components/ui';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { SPACING } from '@/theme';
 
-import { CoverPanel } from './CoverPanel';
-import { useAndroidBack } from './useAndroidBack';
 import type { FormSubmission } from './useAuthForm';
 
 interface AuthFormScreenProps {

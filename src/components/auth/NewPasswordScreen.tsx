@@ -1,4 +1,4 @@
-import { CODE_LIFETIME_MINUTES, passwordResetInputSchema } from '@hoopfed/core';
+import { passwordResetInputSchema } from '@hoopfed/core';
 import type { ReactElement } from 'react';
 
 import { showToast } from '@/components/ui';
@@ -7,9 +7,7 @@ import { resetPassword } from '@/store/actions/account';
 import { useSessionStore } from '@/store/hooks';
 
 import { CodeField, PasswordField } from './authFields';
-import { AuthFormScreen } from './AuthFormScreen';
-import { ResendCodeButton } from './ResendCodeButton';
-import type { CodeScreenProps } from './SignUpCodeScreen';
+import { CodeFormScreen, type CodeScreenProps } from './CodeFormScreen';
 import { useAuthForm } from './useAuthForm';
 
 const FORM_SCHEMA = passwordResetInputSchema.omit({ challengeToken: true });
@@ -23,15 +21,13 @@ export function NewPasswordScreen({ email, challengeToken, onResend, onBack }: C
   });
 
   return (
-    <AuthFormScreen
+    <CodeFormScreen
       title="Reset password"
-      icon="email-fast-outline"
-      heading="Check your email"
-      message={`We wrote to ${email}. The code works for ${CODE_LIFETIME_MINUTES} minutes.`}
       submitTitle="Save and sign in"
       form={form}
+      email={email}
+      onResend={onResend}
       onBack={onBack}
-      secondaryActions={<ResendCodeButton onResend={onResend} onSent={() => form.resetField('code')} />}
     >
       <CodeField control={form.control} name="code" onComplete={() => form.setFocus('password')} />
       <PasswordField
@@ -41,6 +37,6 @@ export function NewPasswordScreen({ email, challengeToken, onResend, onBack }: C
         isNew
         onSubmitEditing={form.submitForm}
       />
-    </AuthFormScreen>
+    </CodeFormScreen>
   );
 }

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { PRIVACY_TOPICS } from '@/components/settings/privacyTopics';
-import { TopicList } from '@/components/settings/TopicList';
-import { Button, Sheet } from '@/components/ui';
+import { Button, Sheet, TopicList } from '@/components/ui';
 
 /** Shows the privacy page in a sheet, because its route requires a session. */
 export function PrivacyButton(): ReactElement {

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { Button, showErrorToast, showToast, Text } from '@/components/ui';
 
-/** Gives a resent message time to arrive, because an address gets only a few codes an hour. */
+/** Disables the button after a resend, because the server rate-limits codes per address. */
 const COOLDOWN_MS = 30_000;
 
 export function ResendCodeButton({ onResend, onSent }: { onResend(): Promise<void>; onSent(): void }): ReactElement {

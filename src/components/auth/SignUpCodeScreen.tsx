@@ -1,4 +1,4 @@
-import { CODE_LIFETIME_MINUTES, codeInputSchema, type Session } from '@hoopfed/core';
+import { codeInputSchema, type Session } from '@hoopfed/core';
 import { type ReactElement, useState } from 'react';
 
 import { ApiError } from '@/services/api';
@@ -7,18 +7,10 @@ import { completeSignUp, signInWithPassword } from '@/store/actions/account';
 import { useSessionStore } from '@/store/hooks';
 
 import { CodeField } from './authFields';
-import { AuthFormScreen } from './AuthFormScreen';
-import { ResendCodeButton } from './ResendCodeButton';
+import { CodeFormScreen, type CodeScreenProps } from './CodeFormScreen';
 import { useAuthForm } from './useAuthForm';
 
 const FORM_SCHEMA = codeInputSchema.omit({ challengeToken: true });
-
-export interface CodeScreenProps {
-  email: string;
-  challengeToken: string;
-  onResend(): Promise<void>;
-  onBack(): void;
-}
 
 export function SignUpCodeScreen({
   email,
@@ -29,16 +21,16 @@ export function SignUpCodeScreen({
 }: CodeScreenProps & { password: string }): ReactElement {
   const { api } = useServices();
   const sessionStore = useSessionStore();
-  const [hasUnansweredAttempt, setHasUnansweredAttempt] = useState(false);
+  const [hasLostResponse, setHasLostResponse] = useState(false);
 
-  /** An attempt whose reply was lost may have consumed the code and created the account, which `password` then opens. */
+  /** A request whose response was lost may have used the code and created the account, so this falls back to sign-in. */
   async function requestSession(code: string): Promise<Session> {
     try {
       return await completeSignUp(api, { challengeToken, code });
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      if (error.isNetworkError) setHasUnansweredAttempt(true);
-      if (error.code !== 'invalid_code' || !hasUnansweredAttempt) throw error;
+      if (error.isNetworkError) setHasLostResponse(true);
+      if (error.code !== 'invalid_code' || !hasLostResponse) throw error;
       return signInWithPassword(api, { email, password }).catch(() => Promise.reject(error));
     }
   }
@@ -48,17 +40,15 @@ export function SignUpCodeScreen({
   });
 
   return (
-    <AuthFormScreen
+    <CodeFormScreen
       title="Create account"
-      icon="email-fast-outline"
-      heading="Check your email"
-      message={`We wrote to ${email}. The code works for ${CODE_LIFETIME_MINUTES} minutes.`}
       submitTitle="Confirm"
       form={form}
+      email={email}
+      onResend={onResend}
       onBack={onBack}
-      secondaryActions={<ResendCodeButton onResend={onResend} onSent={() => form.resetField('code')} />}
     >
       <CodeField control={form.control} name="code" onComplete={form.submitForm} />
-    </AuthFormScreen>
+    </CodeFormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { CODE_LENGTH, LIMITS } from '@hoopfed/core';
 import { type ReactElement, useState } from 'react';
-import { type Control, Controller, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Field, FormTextField, IconButton, useInputStyle } from '@/components/ui';
@@ -47,43 +47,41 @@ export function PasswordField<Values extends FieldValues>({
 }: PasswordFieldProps<Values>): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const inputStyle = useInputStyle();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const inputStyle = useInputStyle(fieldState.invalid);
   const [isVisible, setIsVisible] = useState(false);
   const hint = isNew ? `At least ${LIMITS.passwordLength.min} characters.` : undefined;
   return (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field, fieldState }) => (
-        <Field label={label} hint={hint} error={fieldState.error?.message}>
-          <View style={styles.passwordContainer}>
-            <TextInput
-              ref={field.ref}
-              aria-label={label}
-              value={field.value}
-              onChangeText={field.onChange}
-              onSubmitEditing={() => onSubmitEditing()}
-              secureTextEntry={!isVisible}
-              autoComplete={isNew ? 'new-password' : 'current-password'}
-              autoCapitalize="none"
-              autoCorrect={false}
-              returnKeyType="go"
-              cursorColor={colors.brandFill}
-              maxFontSizeMultiplier={2}
-              style={[inputStyle, styles.password, fieldState.invalid && styles.invalid]}
-            />
-            <View style={styles.visibilityToggle}>
-              <IconButton
-                icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
-                label={isVisible ? 'Hide password' : 'Show password'}
-                color="muted"
-                onPress={() => setIsVisible(!isVisible)}
-              />
-            </View>
-          </View>
-        </Field>
-      )}
-    />
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <View style={styles.passwordContainer}>
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          value={value}
+          onChangeText={onChange}
+          onSubmitEditing={() => onSubmitEditing()}
+          secureTextEntry={!isVisible}
+          autoComplete={isNew ? 'new-password' : 'current-password'}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="go"
+          cursorColor={colors.brandFill}
+          maxFontSizeMultiplier={2}
+          style={[inputStyle, styles.password]}
+        />
+        <View style={styles.visibilityToggle}>
+          <IconButton
+            icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+            label={isVisible ? 'Hide password' : 'Show password'}
+            color="muted"
+            onPress={() => setIsVisible(!isVisible)}
+          />
+        </View>
+      </View>
+    </Field>
   );
 }
 
@@ -95,32 +93,30 @@ export function CodeField<Values extends FieldValues>({
 }: AuthFieldProps<Values> & { onComplete(): void }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const inputStyle = useInputStyle();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const inputStyle = useInputStyle(fieldState.invalid);
   return (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field, fieldState }) => (
-        <Field label={CODE_LABEL} error={fieldState.error?.message}>
-          <TextInput
-            ref={field.ref}
-            aria-label={CODE_LABEL}
-            value={field.value}
-            onChangeText={(text) => {
-              const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
-              field.onChange(code);
-              if (code.length === CODE_LENGTH && code !== field.value) onComplete();
-            }}
-            autoFocus
-            keyboardType="number-pad"
-            autoComplete="one-time-code"
-            cursorColor={colors.brandFill}
-            maxFontSizeMultiplier={1.4}
-            style={[inputStyle, styles.code, fieldState.invalid && styles.invalid]}
-          />
-        </Field>
-      )}
-    />
+    <Field label={CODE_LABEL} error={fieldState.error?.message}>
+      <TextInput
+        ref={ref}
+        aria-label={CODE_LABEL}
+        value={value}
+        onChangeText={(text) => {
+          const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+          onChange(code);
+          if (code.length === CODE_LENGTH && code !== value) onComplete();
+        }}
+        autoFocus
+        keyboardType="number-pad"
+        autoComplete="one-time-code"
+        cursorColor={colors.brandFill}
+        maxFontSizeMultiplier={1.4}
+        style={[inputStyle, styles.code]}
+      />
+    </Field>
   );
 }
 
@@ -136,5 +132,4 @@ const useStyles = createStyleHook((colors) => ({
     letterSpacing: 10,
     color: colors.ink,
   },
-  invalid: { borderColor: colors.error },
 }));

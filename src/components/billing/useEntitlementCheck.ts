@@ -1,8 +1,8 @@
 import { noop } from 'es-toolkit';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useEffect } from 'react';
 
 import { showErrorToast } from '@/components/ui';
+import { useRecurringTask } from '@/hooks/useRecurringTask';
 import { useServices } from '@/services/services';
 import { checkEntitlement, retryProEntries } from '@/store/actions/billing';
 import { usePlayerStore, useProfile } from '@/store/hooks';
@@ -13,25 +13,14 @@ const CHECK_INTERVAL_MS = 15_000;
 /** Checks the entitlement on launch, on foreground, on a network change and on a timer. Retries gated writes once Pro starts. */
 export function useEntitlementCheck(): void {
   const store = usePlayerStore();
-  const { billing, connectivity } = useServices();
+  const { billing } = useServices();
   const { isPro, proUntil } = useProfile();
 
-  useEffect(() => {
-    if (!billing) return;
+  const startCheck = useCallback(() => {
     // The next trigger repeats a failed check, and Restore on the paywall reports the reason.
-    const startCheck = (): void => void checkEntitlement(store, billing).catch(noop);
-    startCheck();
-    const timer = setInterval(startCheck, CHECK_INTERVAL_MS);
-    const unsubscribe = connectivity.subscribe(startCheck);
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') startCheck();
-    });
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-      subscription.remove();
-    };
-  }, [store, billing, connectivity]);
+    if (billing) checkEntitlement(store, billing).catch(noop);
+  }, [store, billing]);
+  useRecurringTask(startCheck, CHECK_INTERVAL_MS);
 
   useEffect(() => {
     if (isPro) retryProEntries(store).catch(showErrorToast);

@@ -2,10 +2,10 @@ import { type Meal, meetsDietaryNeeds } from '@hoopfed/core';
 import { differenceBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
+import { useFoodCatalog } from '@/components/meals/useFoodCatalog';
+import { OfflineBanner } from '@/components/sync/SyncBanners';
 import { useProfile } from '@/store/hooks';
 
-import { useFoodCatalog } from '../meals/useFoodCatalog';
-import { OfflineBanner } from '../sync/SyncBanners';
 import { type FoodAction, FoodList } from './FoodList';
 import { listRecentFoods } from './recents';
 import { SUGGESTED_FOOD_GROUPS } from './suggestedFoods';

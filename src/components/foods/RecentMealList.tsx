@@ -1,11 +1,10 @@
 import { formatMealCarbs, formatMealTitle, type Meal } from '@hoopfed/core';
 import type { ReactElement } from 'react';
 
+import { MealThumbnail } from '@/components/meals/MealThumbnail';
 import { GroupLabel, ListGroup, ListRow, Text } from '@/components/ui';
 import { formatRelativeDate } from '@/format';
 import { useToday } from '@/hooks/useClock';
-
-import { MealThumbnail } from '../meals/MealThumbnail';
 
 interface RecentMealListProps {
   meals: Meal[];

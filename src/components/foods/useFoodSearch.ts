@@ -3,9 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { delay, uniqBy } from 'es-toolkit';
 import { useDeferredValue, useMemo } from 'react';
 
+import { useFoodCatalog } from '@/components/meals/useFoodCatalog';
 import { usePlayerStore } from '@/store/hooks';
-
-import { useFoodCatalog } from '../meals/useFoodCatalog';
 
 const CATALOG_RESULT_COUNT = 15;
 const MAX_RESULT_COUNT = 30;

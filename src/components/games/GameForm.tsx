@@ -13,6 +13,7 @@ import { type ReactElement, type ReactNode, useRef } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { OfflineBanner } from '@/components/sync/SyncBanners';
 import {
   Button,
   Card,
@@ -27,14 +28,13 @@ import {
 import { playSuccessHaptic } from '@/haptics';
 import { useToday } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { navigateBack } from '@/navigation';
 import { deleteGame, saveGame } from '@/store/actions/games';
 import { usePlayerStore } from '@/store/hooks';
 
-import { OfflineBanner } from '../sync/SyncBanners';
 import { BoxScoreFields } from './BoxScoreFields';
 import { BoxScoreWarningBanner } from './BoxScoreWarningBanner';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 interface GameFormProps {
   mode: 'create' | 'edit';

@@ -3,11 +3,12 @@ import { range } from 'es-toolkit';
 import { type ReactElement, use } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 
-import { CARD_LINE_COLOR } from '../rank/art/palettes';
-import { CardScaleContext } from '../rank/CardText';
-import { STAT_CARD_LAYOUT } from './StatCardBackground';
+import { CARD_LINE_COLOR } from '@/components/rank/art/palettes';
+import { CardScaleContext } from '@/components/rank/CardText';
 
-const WIDTH = STAT_CARD_LAYOUT.width - 2 * STAT_CARD_LAYOUT.padding;
+import { SEASON_CARD_LAYOUT } from './SeasonCardBackground';
+
+const WIDTH = SEASON_CARD_LAYOUT.width - 2 * SEASON_CARD_LAYOUT.padding;
 const HEIGHT = 38;
 const MIN_BAR_HEIGHT = 2;
 /** A short season leaves empty columns, so that its bars stay narrow. */

@@ -2,14 +2,14 @@ import { formatSeason, LEVEL_LABELS, POSITION_LABELS, type Profile, type SeasonS
 import type { ReactElement, Ref } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { CARD_LINE_COLOR, CARD_TEXT_COLORS, TIER_PALETTES } from '@/components/rank/art/palettes';
+import { CardScaleContext, CardText, fitHandleSize } from '@/components/rank/CardText';
+import { TierCrest } from '@/components/rank/TierCrest';
 import { formatCount, formatDate } from '@/format';
 
-import { CARD_LINE_COLOR, CARD_TEXT_COLORS, TIER_PALETTES } from '../rank/art/palettes';
-import { CardScaleContext, CardText, fitHandleSize } from '../rank/CardText';
-import { TierCrest } from '../rank/TierCrest';
 import { describeStatLine, formatStat, formatStatLine } from './gameText';
 import { PointsTrend } from './PointsTrend';
-import { STAT_CARD_LAYOUT, StatCardBackground } from './StatCardBackground';
+import { SEASON_CARD_LAYOUT, SeasonCardBackground } from './SeasonCardBackground';
 
 const LOGO_SOURCE = require('../../../assets/logo.png');
 const HEADING_COLOR = '#FF9466';
@@ -53,7 +53,7 @@ function describeCard({ handle, position, level, tier }: Profile, stats: SeasonS
 export function SeasonCard({ profile, stats, width, ref }: SeasonCardProps): ReactElement {
   const { handle, position, level, tier } = profile;
   const { season, games, averages, percents, highPoints, bestGame } = stats;
-  const scale = width / STAT_CARD_LAYOUT.width;
+  const scale = width / SEASON_CARD_LAYOUT.width;
   const averageSize = getAverageFontSize(averages);
   return (
     <View
@@ -62,11 +62,11 @@ export function SeasonCard({ profile, stats, width, ref }: SeasonCardProps): Rea
       accessible
       role="img"
       aria-label={describeCard(profile, stats)}
-      style={{ width, height: STAT_CARD_LAYOUT.height * scale }}
+      style={{ width, height: SEASON_CARD_LAYOUT.height * scale }}
     >
-      <StatCardBackground tier={tier} scale={scale} />
+      <SeasonCardBackground tier={tier} scale={scale} />
       <CardScaleContext value={scale}>
-        <View style={[styles.content, { padding: STAT_CARD_LAYOUT.padding * scale, paddingTop: 14 * scale }]}>
+        <View style={[styles.content, { padding: SEASON_CARD_LAYOUT.padding * scale, paddingTop: 14 * scale }]}>
           <View style={styles.row}>
             <View>
               <Label

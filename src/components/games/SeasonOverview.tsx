@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { SyncBanners } from '@/components/sync/SyncBanners';
 import { Badge, Button, GroupLabel, RefreshableList, Row, RowCard, Text } from '@/components/ui';
 import { formatDate } from '@/format';
 import { usePlayerStore, useProfile } from '@/store/hooks';
 import { RADIUS, SPACING, useColors } from '@/theme';
 
-import { SyncBanners } from '../sync/SyncBanners';
 import { describeStatLine, formatGameTitle, formatStatLine } from './gameText';
 import { PointsChart } from './PointsChart';
 import { SeasonCard } from './SeasonCard';

@@ -2,11 +2,10 @@ import { type LeaderboardRow, TIERS } from '@hoopfed/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TierCrest } from '@/components/rank/TierCrest';
 import { Badge, Row, Text } from '@/components/ui';
 import { formatInteger } from '@/format';
 import { CARD_SHADOW, createStyleHook, RADIUS, SPACING } from '@/theme';
-
-import { TierCrest } from '../rank/TierCrest';
 
 const HIGHLIGHTED_PLACE_COUNT = 3;
 

@@ -1,7 +1,7 @@
 import { DAYS_PER_WEEK, findMealConflicts, getPlannedMealDate, type MealPlan } from '@hoopfed/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useCanEditWeek } from '@/components/plans/useCanEditWeek';
 import { Banner } from '@/components/ui';
 import { formatCount, formatDate } from '@/format';
 import { useToday } from '@/hooks/useClock';
@@ -9,18 +9,6 @@ import { useDayContexts } from '@/hooks/useDayContexts';
 import { useProfile } from '@/store/hooks';
 
 import { openSetup } from './openSetup';
-import { useCanEditWeek } from './planHooks';
-
-export function LapsedProBanner(): ReactElement | null {
-  if (useProfile().isPro) return null;
-  return (
-    <Banner
-      icon="lock-outline"
-      message="Your Pro has ended. Your plans and lists stay. Renew to swap meals or plan a new week."
-      action={{ title: 'Renew', onPress: () => router.push('/paywall') }}
-    />
-  );
-}
 
 /** Counts the meals from today on that violate the profile's current dietary needs. */
 export function DietConflictBanner({ plan }: { plan: MealPlan }): ReactElement | null {

@@ -11,6 +11,7 @@ import {
   GroupLabel,
   HeroCard,
   IconTile,
+  NumberedList,
   Row,
   SingleChoiceChips,
   StatusView,
@@ -20,8 +21,8 @@ import { formatCount, formatDate } from '@/format';
 import { useToday } from '@/hooks/useClock';
 import { SPACING } from '@/theme';
 
+import { IngredientList } from './IngredientList';
 import { formatPrepTime, getMealDisplay } from './mealDisplay';
-import { IngredientList, StepList } from './recipeParts';
 
 const STORAGE_STEP_DISPLAY = { icon: 'fridge-outline', tone: 'water' } as const;
 
@@ -94,7 +95,7 @@ function PrepStepCard({ plan, step, label }: { plan: MealPlan; step: PrepStep; l
         {meal && (
           <>
             <Divider />
-            <StepList steps={meal.recipe.steps} />
+            <NumberedList items={meal.recipe.steps} />
           </>
         )}
       </Card>

@@ -3,14 +3,25 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MacroColumns } from '@/components/meals/MacroColumns';
-import { AdviceLine, Badge, Banner, Card, GroupLabel, HeroCard, IconTile, Row, Text } from '@/components/ui';
+import {
+  AdviceLine,
+  Badge,
+  Banner,
+  Card,
+  GroupLabel,
+  HeroCard,
+  IconTile,
+  NumberedList,
+  Row,
+  Text,
+} from '@/components/ui';
 import { formatCount } from '@/format';
 import { useProfile } from '@/store/hooks';
 import { SPACING } from '@/theme';
 
+import { IngredientList } from './IngredientList';
 import { DISH_ICONS, formatConflicts, formatMealTime, formatPrepTime, SLOT_TONES, STATUS_ICONS } from './mealDisplay';
 import { CheckLabelsBanner } from './PlanBanners';
-import { IngredientList, StepList } from './recipeParts';
 
 export function RecipeDetail({ meal }: { meal: PlannedMeal }): ReactElement {
   const { recipe, sides, status, totals } = meal;
@@ -38,7 +49,7 @@ export function RecipeDetail({ meal }: { meal: PlannedMeal }): ReactElement {
 
       <GroupLabel text={`Steps · ${formatPrepTime(recipe.minutes)}`} />
       <Card>
-        <StepList steps={recipe.steps} />
+        <NumberedList items={recipe.steps} />
       </Card>
 
       {sides.length > 0 && <GroupLabel text="On the side" />}

@@ -9,20 +9,23 @@ import {
 } from '@hoopfed/core';
 import type { ReactElement } from 'react';
 
+import { LapsedProBanner } from '@/components/billing/LapsedProBanner';
 import { Badge, Banner, Card, GroupLabel, HeroCard, LabeledBar, Row, Text } from '@/components/ui';
 import { formatCount, formatRelativeDate } from '@/format';
 import { useToday } from '@/hooks/useClock';
+import { useProfile } from '@/store/hooks';
 
-import { CheckLabelsBanner, DietConflictBanner, LapsedProBanner, ScheduleChangeBanner } from './PlanBanners';
+import { CheckLabelsBanner, DietConflictBanner, ScheduleChangeBanner } from './PlanBanners';
 import { useNextPlannedMeal } from './planHooks';
 import { PlanLinks } from './PlanLinks';
 import { PlannedMealRow } from './PlannedMealRow';
 import { WeekGrid } from './WeekGrid';
 
 export function WeekOverview({ plan }: { plan: MealPlan }): ReactElement {
+  const { isPro } = useProfile();
   return (
     <>
-      <LapsedProBanner />
+      {!isPro && <LapsedProBanner message="Your plans and lists stay. Renew to swap meals or plan a new week." />}
       <DietConflictBanner plan={plan} />
       <ScheduleChangeBanner plan={plan} />
       {plan.isOverBudget && <Banner icon="cash-multiple" message={plan.budgetMessage} />}

@@ -1,9 +1,8 @@
 import {
+  DAYS_PER_WEEK,
   getLocalTime,
   getPlannedMealDate,
-  DAYS_PER_WEEK,
   getShoppingDay,
-  getWeekStart,
   listUpcomingMeals,
   type LocalDate,
   type MealPlan,
@@ -12,17 +11,11 @@ import {
 } from '@hoopfed/core';
 import { clamp } from 'es-toolkit';
 
+import { useCanEditWeek } from '@/components/plans/useCanEditWeek';
 import { useNow, useToday } from '@/hooks/useClock';
 import { useServices } from '@/services/services';
 import { selectLoggedMealId } from '@/store/actions/mealPlans';
 import { usePlayerState, useProfile, useRecordsBetween } from '@/store/hooks';
-
-/** Whether the player can build or change the plan that starts on `weekStart`. Reading is always allowed. */
-export function useCanEditWeek(weekStart: LocalDate): boolean {
-  const { isPro } = useProfile();
-  const currentWeekStart = getWeekStart(useToday());
-  return isPro && weekStart >= currentWeekStart;
-}
 
 /** Meals before the plan's `shoppingDay` come from a previous build and are read-only. */
 export function useCanEditDay({ weekStart, shoppingDay }: MealPlan, dayIndex: number): boolean {

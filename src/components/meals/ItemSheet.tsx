@@ -1,12 +1,12 @@
 import { formatInlineFoodName, type ItemEdit, type MealItem, replaceItemFood } from '@hoopfed/core';
 import { type ReactElement, useState } from 'react';
 
+import { FoodIcon } from '@/components/foods/FoodIcon';
+import { type FoodAction, FoodList } from '@/components/foods/FoodList';
+import { FoodSearchField, FoodSearchResults } from '@/components/foods/FoodSearch';
 import { Icon, RowCard, Sheet, Text } from '@/components/ui';
 import { formatInteger } from '@/format';
 
-import { FoodIcon } from '../foods/FoodIcon';
-import { type FoodAction, FoodList } from '../foods/FoodList';
-import { FoodSearchField, FoodSearchResults } from '../foods/FoodSearch';
 import { AmountForm } from './AmountForm';
 import { useFoodCatalog } from './useFoodCatalog';
 
@@ -23,7 +23,7 @@ interface ItemSheetProps {
 export function ItemSheet({ items, index, isRemovable, onEdit, onClose }: ItemSheetProps): ReactElement | null {
   const catalog = useFoodCatalog();
   const [query, setQuery] = useState('');
-  // The alternatives give way to the keyboard, so that the amount and its Save button stay visible.
+  // Hides the alternatives, so that the amount field and its Save button fit above the keyboard.
   const [isTypingAmount, setIsTypingAmount] = useState(false);
   const item = items.at(index);
   if (!item) return null;

@@ -4,10 +4,10 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { ScanOverlay } from '@/components/scan/ScanOverlay';
 import { Icon } from '@/components/ui';
 import { createStyleHook } from '@/theme';
 
-import { ScanOverlay } from '../scan/ScanOverlay';
 import { PhotoLabels } from './PhotoLabels';
 import { getPhotoCrop } from './photoLayout';
 import { useMealPhotoSource } from './useMealPhotoSource';
@@ -27,16 +27,16 @@ interface MealPhotoProps {
 /** Plays the scan over a tall photo, then shrinks to a labeled crop. Renders nothing for a meal without a photo. */
 export function MealPhoto({ meal, isRevealing, onSelectItem }: MealPhotoProps): ReactElement | null {
   const styles = useStyles();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const { hasPhoto, source } = useMealPhotoSource(meal, 'full');
-  const [frameWidth, setFrameWidth] = useState(window.width);
+  const [frameWidth, setFrameWidth] = useState(windowSize.width);
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
 
   const items = isRevealing || aspectRatio === null ? [] : meal.items;
   const { frame, photo } = getPhotoCrop(
     aspectRatio ?? CAMERA_ASPECT_RATIO,
-    { width: frameWidth, height: Math.max(MIN_HEIGHT, window.height * HEIGHT_FRACTIONS.scored) },
-    window.height * HEIGHT_FRACTIONS[isRevealing ? 'reveal' : meal.status],
+    { width: frameWidth, height: Math.max(MIN_HEIGHT, windowSize.height * HEIGHT_FRACTIONS.scored) },
+    windowSize.height * HEIGHT_FRACTIONS[isRevealing ? 'reveal' : meal.status],
     items.flatMap((item) => item.labelPosition ?? []),
   );
   const frameHeight = frame.height;

@@ -2,15 +2,15 @@ import { isScoredMeal, type Meal, MEAL_SLOT_LABELS, XP_POINTS } from '@hoopfed/c
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { FoodPickerSheet } from '@/components/foods/FoodPickerSheet';
+import { ReadingCard } from '@/components/scan/ReadingCard';
+import { useScanReveal } from '@/components/scan/useScanReveal';
+import { RejectedEntryCard } from '@/components/sync/RejectedEntryCard';
 import { requestConfirmation, Screen } from '@/components/ui';
 import { navigateBack } from '@/navigation';
 import { useProfile, useRecord } from '@/store/hooks';
 import { requiresPro } from '@/store/outbox';
 
-import { FoodPickerSheet } from '../foods/FoodPickerSheet';
-import { ReadingCard } from '../scan/ReadingCard';
-import { useScanReveal } from '../scan/useScanReveal';
-import { RejectedEntryCard } from '../sync/RejectedEntryCard';
 import { ItemSheet } from './ItemSheet';
 import { MealFooter } from './MealFooter';
 import { MealPhoto } from './MealPhoto';

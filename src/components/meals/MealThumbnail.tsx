@@ -3,7 +3,8 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FoodIcon } from '../foods/FoodIcon';
+import { FoodIcon } from '@/components/foods/FoodIcon';
+
 import { useMealPhotoSource } from './useMealPhotoSource';
 
 /** The icon of the meal's first food, covered by its photo once that has loaded. */

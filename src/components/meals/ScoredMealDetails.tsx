@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
+import { FoodPickerSheet } from '@/components/foods/FoodPickerSheet';
 import { Banner, Button, GroupLabel, ListGroup, Text } from '@/components/ui';
 import { SPACING } from '@/theme';
 
-import { FoodPickerSheet } from '../foods/FoodPickerSheet';
 import { InlineAction } from './InlineAction';
 import { ItemRow } from './ItemRow';
 import { MacroColumns } from './MacroColumns';

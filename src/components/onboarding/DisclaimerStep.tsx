@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useProfileField } from '@/components/profile/useProfileField';
 import { DISCLAIMERS } from '@/components/settings/disclaimers';
-import { TopicList } from '@/components/settings/TopicList';
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, Text, TopicList, Touchable } from '@/components/ui';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
 const ACCEPTANCE_TEXT = 'I understand this isn’t medical advice.';

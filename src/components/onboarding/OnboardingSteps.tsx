@@ -7,12 +7,12 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { AccessibilityInfo, Keyboard, type ScrollView, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { useAndroidBack } from '@/components/auth/useAndroidBack';
 import { confirmAge } from '@/components/profile/confirmAge';
 import { getDefaultUnits } from '@/components/profile/measurementText';
 import { buildProfileFormSchema } from '@/components/profile/profileForm';
 import { Banner, Button, FieldError, Screen } from '@/components/ui';
 import { formatError } from '@/format';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useToday } from '@/hooks/useClock';
 import { createProfile, type OnboardingAnswers } from '@/store/actions/profile';
 import { usePlayerStore } from '@/store/hooks';

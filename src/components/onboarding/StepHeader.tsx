@@ -3,9 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { CoverPanel } from '@/components/auth/CoverPanel';
 import type { ProfileFormValues } from '@/components/profile/profileForm';
-import { Row, Text } from '@/components/ui';
+import { CoverPanel, Row, Text } from '@/components/ui';
 import { createStyleHook, SPACING } from '@/theme';
 
 import { JerseyArt } from './JerseyArt';

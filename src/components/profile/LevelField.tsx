@@ -1,9 +1,8 @@
 import { type Level, LEVEL_LABELS, LEVELS } from '@hoopfed/core';
 import type { ReactElement } from 'react';
 
-import type { IconName } from '@/components/ui';
+import { type IconName, OptionCards } from '@/components/ui';
 
-import { OptionCards } from './OptionCards';
 import { useProfileField } from './useProfileField';
 
 const LEVEL_DETAILS: Record<Level, { icon: IconName; description: string }> = {

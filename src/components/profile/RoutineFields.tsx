@@ -1,22 +1,10 @@
-import {
-  DAYS_PER_WEEK,
-  DIETARY_NEED_LABELS,
-  DIETARY_NEEDS,
-  getArchetype,
-  type Goal,
-  GOAL_LABELS,
-  GOALS,
-  WEEKDAY_NAMES,
-} from '@hoopfed/core';
-import { range, without } from 'es-toolkit';
+import { DIETARY_NEED_LABELS, DIETARY_NEEDS, getArchetype, type Goal, GOAL_LABELS, GOALS } from '@hoopfed/core';
+import { without } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
-import { Card, GroupLabel, type IconName, MultiChoiceChips, Text } from '@/components/ui';
+import { Card, GroupLabel, type IconName, MultiChoiceChips, OptionCards, Text, WeekdayChips } from '@/components/ui';
 
-import { OptionCards } from './OptionCards';
 import { useProfileField } from './useProfileField';
-
-const DAY_INDEXES = range(DAYS_PER_WEEK);
 
 const GOAL_ICONS: Record<Goal, IconName> = {
   endurance: 'timer-outline',
@@ -34,10 +22,8 @@ export function RoutineFields(): ReactElement {
     <>
       <GroupLabel text="Days you usually train" />
       <Card>
-        <MultiChoiceChips
+        <WeekdayChips
           label="Days you usually train"
-          options={DAY_INDEXES}
-          getTitle={(dayIndex) => WEEKDAY_NAMES[dayIndex].slice(0, 3)}
           value={trainingDays.value}
           onChange={(selectedDays) => trainingDays.onChange([...selectedDays].sort((first, second) => first - second))}
         />

@@ -2,13 +2,13 @@ import { formatMealTitle, type XpEvent } from '@hoopfed/core';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
+import { formatGameTitle } from '@/components/games/gameText';
 import { IconTile, RowCard, Text } from '@/components/ui';
 import { formatTime } from '@/format';
 import { useServices } from '@/services/services';
 import { usePlayerState } from '@/store/hooks';
 import type { RecordSet } from '@/store/recordSet';
 
-import { formatGameTitle } from '../games/gameText';
 import { XP_SOURCE_DISPLAY } from './xpSources';
 
 function findSourceName({ source, sourceId }: XpEvent, records: RecordSet): string | undefined {

@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatScansLeft } from '@/components/meals/useScansLeft';
 import { Badge, Button, showErrorToast, StatusView } from '@/components/ui';
 import { useServices } from '@/services/services';
-
-import { formatScansLeft } from '../meals/useScansLeft';
 
 const STATUS_CONTENT = {
   undetermined: {

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { ScoreBreakdown } from '@/components/meals/ScoreBreakdown';
 import { HeroCard, Row, Text } from '@/components/ui';
 import { useColors } from '@/theme';
 
-import { ScoreBreakdown } from '../meals/ScoreBreakdown';
-
-/** The empty score card that the reading is about to fill. */
+/** The placeholder for the score card while the scan request is in flight. */
 export function ReadingCard(): ReactElement {
   return (
     <HeroCard>

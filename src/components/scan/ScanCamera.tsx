@@ -1,9 +1,10 @@
 import { useCameraPermissions } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { type ReactElement, useEffect, useState } from 'react';
-import { AppState, Platform } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { Screen, showErrorToast } from '@/components/ui';
+import { useForegroundListener } from '@/hooks/useForegroundListener';
 
 import { CameraAccessView } from './CameraAccessView';
 import type { Photo } from './encodeMealPhoto';
@@ -28,12 +29,7 @@ export function ScanCamera({ scansLeft, isBusy, onScan }: ScanCameraProps): Reac
   const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
   const [hasMountError, setHasMountError] = useState(false);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') refreshPermission().catch(showErrorToast);
-    });
-    return () => subscription.remove();
-  }, [refreshPermission]);
+  useForegroundListener(() => refreshPermission().catch(showErrorToast));
 
   async function startCamera(): Promise<void> {
     await requestPermission().catch(showErrorToast);

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { formatScansLeft } from '@/components/meals/useScansLeft';
 import { Button, StatusView } from '@/components/ui';
 import { navigateBack } from '@/navigation';
-
-import { formatScansLeft } from '../meals/useScansLeft';
 
 export function ScanLimitPrompt(): ReactElement {
   return (

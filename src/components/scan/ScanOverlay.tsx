@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Pattern, Rect, Stop } from 'react-native-svg';
 
+import type { Size } from '@/components/meals/photoLayout';
 import { createStyleHook, useColors } from '@/theme';
 
-import type { Size } from '../meals/photoLayout';
 import { FramingGuide } from './FramingGuide';
 
 const SWEEP_DURATION_MS = 1300;

@@ -5,13 +5,13 @@ import { type ReactElement, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { formatScansLeft } from '@/components/meals/useScansLeft';
 import { Icon, IconButton, type IconName, Row, Text, Touchable } from '@/components/ui';
 import { playTapHaptic } from '@/haptics';
 import { navigateBack } from '@/navigation';
 import { usePlayerState } from '@/store/hooks';
 import { createStyleHook, SPACING, useColors } from '@/theme';
 
-import { formatScansLeft } from '../meals/useScansLeft';
 import type { Photo } from './encodeMealPhoto';
 import { FramingGuide } from './FramingGuide';
 
@@ -39,14 +39,14 @@ export function Viewfinder({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const isOffline = usePlayerState((state) => state.isOffline);
-  const camera = useRef<CameraView>(null);
+  const cameraRef = useRef<CameraView>(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   async function takePhoto(): Promise<Photo | undefined> {
     playTapHaptic();
     try {
-      return await camera.current?.takePictureAsync({ quality: 0.9, shutterSound: false });
+      return await cameraRef.current?.takePictureAsync({ quality: 0.9, shutterSound: false });
     } catch {
       throw new DomainError('invalid_photo', 'The camera missed that one. Try again.');
     }
@@ -77,10 +77,10 @@ export function Viewfinder({
           onPress={() => setIsTorchOn(!isTorchOn)}
         />
       </Row>
-      <View style={styles.stage}>
+      <View style={styles.previewContainer}>
         <View style={[styles.preview, { maxHeight: width * MAX_PREVIEW_HEIGHT_RATIO }]}>
           <CameraView
-            ref={camera}
+            ref={cameraRef}
             facing="back"
             enableTorch={isTorchOn}
             onCameraReady={() => setIsCameraReady(true)}
@@ -146,7 +146,7 @@ const useStyles = createStyleHook((colors) => ({
   backdrop: { backgroundColor: colors.scrim },
   fill: { flex: 1 },
   header: { paddingHorizontal: SPACING.gap },
-  stage: { flex: 1, justifyContent: 'center', gap: SPACING.gutter },
+  previewContainer: { flex: 1, justifyContent: 'center', gap: SPACING.gutter },
   preview: { flex: 1, borderRadius: 28, overflow: 'hidden', backgroundColor: colors.slateFill },
   guide: { position: 'absolute', inset: 20 },
   hint: { paddingHorizontal: SPACING.inset },

@@ -2,14 +2,13 @@ import type { Meal } from '@hoopfed/core';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useMealRejection } from '@/components/meals/useMealRejection';
 import { playSuccessHaptic } from '@/haptics';
 import { usePlayerState } from '@/store/hooks';
 
-import { useMealRejection } from '../meals/useMealRejection';
-
-/** Long enough to read as motion instead of a flicker. */
+/** Prevents a fast response from making the animation flicker. */
 const MIN_REVEAL_MS = 900;
-/** A slower reading continues behind the pending state, which offers manual entry. */
+/** After this timeout the screen shows the pending state, which offers manual entry. The request continues. */
 const MAX_REVEAL_MS = 10_000;
 
 function useHasElapsed(durationMs: number): boolean {

@@ -30,7 +30,7 @@ export function EditEventForm({ event }: { event: ScheduleEvent }): ReactElement
   function removeEvents(events: ScheduleEvent[]): void {
     closeForm(event.localDate);
     deleteEvents(store, events).then(
-      () => showToast(`${formatCount(events.length, event.type)} deleted`),
+      () => showToast(`${formatCount(events.length, event.type)} deleted.`),
       showErrorToast,
     );
   }

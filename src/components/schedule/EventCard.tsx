@@ -4,13 +4,19 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatStatLine } from '@/components/games/gameText';
 import { Badge, Card, DAY_LOAD_MARKERS, Icon, IconTile, Text, Touchable } from '@/components/ui';
-import { formatDate } from '@/format';
+import { formatDate, formatTime } from '@/format';
 import { useNow } from '@/hooks/useClock';
 import { useProfile, useRecords } from '@/store/hooks';
 import { createStyleHook, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
-import { formatEventTime } from './eventText';
+/** Returns the time in the event's own zone, followed by the time in `deviceTimeZone` if that differs. */
+export function formatEventTime({ startsAt, timeZone }: ScheduleEvent, deviceTimeZone: string): string {
+  const eventTime = formatTime(startsAt, timeZone);
+  const deviceTime = formatTime(startsAt, deviceTimeZone);
+  return eventTime === deviceTime ? eventTime : `${eventTime} (${deviceTime} here)`;
+}
 
 export function EventCard({ event, isBackToBack }: { event: ScheduleEvent; isBackToBack: boolean }): ReactElement {
   const styles = useStyles();
@@ -63,7 +69,7 @@ function BoxScoreLink({ game }: { game: ScheduleEvent }): ReactElement | null {
         style={styles.link}
       >
         <Text variant="captionStrong" color="good" style={styles.linkText}>
-          {gameLog.pts} PTS · {gameLog.reb} REB · {gameLog.ast} AST
+          {formatStatLine(gameLog).toUpperCase()}
         </Text>
         <Icon name="pencil-outline" color="muted" size={20} />
       </Touchable>

@@ -62,7 +62,7 @@ export function NewEventForm(props: NewEventFormProps): ReactElement {
   async function saveEvents(values: EventFormValues): Promise<void> {
     const firstDate = await createEvents(store, values, getId);
     playSuccessHaptic();
-    showToast('Added to your schedule');
+    showToast('Added to your schedule.');
     closeForm(firstDate);
   }
 

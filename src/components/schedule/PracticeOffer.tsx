@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button, Card, StatusView } from '@/components/ui';
+import { formatShortWeekday } from '@/format';
 import { useProfile } from '@/store/hooks';
-
-import { formatShortWeekday } from './eventText';
 
 /** The empty state of Schedule. It offers weekly practices on the profile's training days. */
 export function PracticeOffer(): ReactElement {

@@ -1,16 +1,12 @@
-import { DAYS_PER_WEEK, eventFormSchema, type EventFormValues, listWeeklyDates } from '@hoopfed/core';
-import { range, sumBy } from 'es-toolkit';
+import { eventFormSchema, type EventFormValues, listWeeklyDates } from '@hoopfed/core';
+import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { DateTimeField, Field, ListGroup, MultiChoiceChips, SwitchRow } from '@/components/ui';
+import { DateTimeField, Field, ListGroup, SwitchRow, WeekdayChips } from '@/components/ui';
 import { formatCount } from '@/format';
 import { SPACING } from '@/theme';
-
-import { formatShortWeekday } from './eventText';
-
-const DAY_INDEXES = range(DAYS_PER_WEEK);
 
 function formatEventCount({ type, date, repeatDayIndexes, repeatUntil }: EventFormValues): string {
   const eventCount = sumBy(repeatDayIndexes, (dayIndex) => listWeeklyDates(dayIndex, date, repeatUntil).length);
@@ -32,13 +28,7 @@ export function RepeatFields({ control }: { control: Control<EventFormValues> })
       {weeklyField.value && (
         <View style={styles.fields}>
           <Field label="Every" error={daysState.error?.message}>
-            <MultiChoiceChips
-              label="Days"
-              options={DAY_INDEXES}
-              getTitle={formatShortWeekday}
-              value={daysField.value}
-              onChange={daysField.onChange}
-            />
+            <WeekdayChips label="Days" value={daysField.value} onChange={daysField.onChange} />
           </Field>
           <DateTimeField
             label="Until"

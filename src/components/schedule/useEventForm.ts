@@ -7,7 +7,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 interface EventForm {
   form: UseFormReturn<EventFormValues>;
-  /** Leaves without the discard question and shows the week of `date`. Repeated calls have no further effect. */
+  /** Leaves without the discard confirmation and shows the week of `date`. Repeated calls have no further effect. */
   closeForm(date: LocalDate): void;
 }
 

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
-import { AppState } from 'react-native';
 
 import { showToast } from '@/components/ui';
+import { useForegroundListener } from '@/hooks/useForegroundListener';
 import { useServices } from '@/services/services';
 import { usePlayerState, usePlayerStore, useSessionStore } from '@/store/hooks';
 
@@ -27,10 +27,5 @@ export function useEventReminders(): void {
     reconcileReminders().catch(showReminderError);
   }, [reconcileReminders, eventsById, remindersEnabled]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') reconcileReminders().catch(showReminderError);
-    });
-    return () => subscription.remove();
-  }, [reconcileReminders]);
+  useForegroundListener(() => reconcileReminders().catch(showReminderError));
 }

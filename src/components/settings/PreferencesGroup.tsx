@@ -4,11 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { LeaderboardSwitch } from '@/components/leaderboard/LeaderboardSwitch';
 import { UnitsPicker } from '@/components/profile/UnitsPicker';
 import { BlockedRemindersBanner } from '@/components/schedule/BlockedRemindersBanner';
+import { REMINDER_LEAD_HOURS } from '@/components/schedule/reminderPlan';
 import { GroupLabel, ListGroup, requestConfirmation, showErrorToast, SwitchRow } from '@/components/ui';
+import { formatCount } from '@/format';
 import { useServices } from '@/services/services';
 import { updateProfile } from '@/store/actions/profile';
 import { usePlayerStore, useProfile } from '@/store/hooks';
 import { SPACING } from '@/theme';
+
+const REMINDER_TIMES_TEXT = `${formatCount(REMINDER_LEAD_HOURS.game, 'hour')} before games, ${formatCount(REMINDER_LEAD_HOURS.practice, 'hour')} before practices`;
 
 export function PreferencesGroup(): ReactElement {
   const store = usePlayerStore();
@@ -20,8 +24,8 @@ export function PreferencesGroup(): ReactElement {
     if (!remindersEnabled || (await notifier.requestPermission())) return;
     const isConfirmed = await requestConfirmation({
       title: 'Notifications are off',
-      message: 'Allow notifications for Hoopfed in your phone’s settings to get reminders.',
-      confirmTitle: 'Open settings',
+      message: 'Allow notifications for Hoopfed in your phone’s Settings to get reminders.',
+      confirmTitle: 'Open Settings',
       cancelTitle: 'Not now',
     });
     if (isConfirmed) await openSystemSettings();
@@ -39,7 +43,7 @@ export function PreferencesGroup(): ReactElement {
         </View>
         <SwitchRow
           title="Fueling reminders"
-          subtitle="3 hours before games, 1 hour before practices"
+          subtitle={REMINDER_TIMES_TEXT}
           value={profile.remindersEnabled}
           onChange={(isEnabled) => setRemindersEnabled(isEnabled).catch(showErrorToast)}
         />

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { HeroCard, Screen, Text } from '@/components/ui';
-
-import { type Topic, TopicList } from './TopicList';
+import { HeroCard, Screen, Text, type Topic, TopicList } from '@/components/ui';
 
 interface TopicScreenProps {
   title: string;

@@ -1,4 +1,4 @@
-import type { Topic } from './TopicList';
+import type { Topic } from '@/components/ui';
 
 export const DISCLAIMERS: Topic[] = [
   {

@@ -8,13 +8,13 @@ export function RestoreView({ progress }: { progress: number }): ReactElement {
   const store = usePlayerStore();
   const sessionStore = useSessionStore();
   const syncError = usePlayerState((state) => state.syncError);
-  const hasUnsentWork = usePlayerState((state) => state.outbox.length > 0);
+  const hasOutboxEntries = usePlayerState((state) => state.outbox.length > 0);
   return (
     <Screen title="Hoopfed" onBack={null}>
       {syncError ? (
         <StatusView art="cloud-off-outline" title="Couldn’t load your account" message={syncError}>
           <Button title="Try again" onPress={() => store.sync()} />
-          {!hasUnsentWork && (
+          {!hasOutboxEntries && (
             <Button title="Sign out" variant="text" onPress={() => sessionStore.signOut().catch(showErrorToast)} />
           )}
         </StatusView>

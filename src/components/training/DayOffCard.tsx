@@ -13,7 +13,8 @@ import type { ReactElement } from 'react';
 import { AdviceLine, GroupLabel, HeroCard, IconTile, RowCard } from '@/components/ui';
 import { formatDate } from '@/format';
 
-import { IntensityBadge, SessionHeading } from './SessionHeading';
+import { IntensityBadge } from './IntensityBadge';
+import { SessionHeading } from './SessionHeading';
 
 function getAdvice(load: DayLoad): string {
   if (load === 'game' || load === 'back_to_back') return 'No drills. The game is the work, so save your legs for it.';

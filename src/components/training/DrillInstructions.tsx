@@ -2,7 +2,18 @@ import { type Drill, EQUIPMENT_LABELS } from '@hoopfed/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Card, Divider, GroupLabel, Icon, type IconName, Row, Text, ValueColumns } from '@/components/ui';
+import {
+  Badge,
+  Card,
+  Divider,
+  GroupLabel,
+  Icon,
+  type IconName,
+  NumberedList,
+  Row,
+  Text,
+  ValueColumns,
+} from '@/components/ui';
 import { SPACING, type Tone } from '@/theme';
 
 import { formatSeconds } from './drillText';
@@ -36,14 +47,7 @@ export function DrillSteps({ drill }: { drill: Drill }): ReactElement {
           </Row>
         )}
         <Divider />
-        {drill.steps.map((step, index) => (
-          <View key={step} accessible style={styles.line}>
-            <Text variant="strong" color="brand" align="center" style={styles.stepNumber}>
-              {index + 1}
-            </Text>
-            <Text style={styles.lineContent}>{step}</Text>
-          </View>
-        ))}
+        <NumberedList items={drill.steps} />
       </Card>
     </>
   );
@@ -91,5 +95,4 @@ const styles = StyleSheet.create({
   equipment: { flexWrap: 'wrap', rowGap: 6, paddingLeft: ICON_SIZE + SPACING.gap },
   line: { flexDirection: 'row', gap: SPACING.gap },
   lineContent: { flex: 1 },
-  stepNumber: { minWidth: ICON_SIZE },
 });

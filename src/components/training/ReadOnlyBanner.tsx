@@ -1,7 +1,7 @@
 import { COMPLETION_WINDOW_MESSAGES, type LocalDate } from '@hoopfed/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { LapsedProBanner } from '@/components/billing/LapsedProBanner';
 import { Banner } from '@/components/ui';
 import { useProfile } from '@/store/hooks';
 
@@ -11,15 +11,7 @@ import { useWeekAccess } from './useWeekAccess';
 export function ReadOnlyBanner({ date }: { date: LocalDate }): ReactElement | null {
   const { isPro } = useProfile();
   const { completionWindow } = useWeekAccess(date);
-  if (!isPro) {
-    return (
-      <Banner
-        icon="lock-outline"
-        message="Your Pro has ended. Your plans and XP stay. Renew to keep training."
-        action={{ title: 'Renew', onPress: () => router.push('/paywall') }}
-      />
-    );
-  }
+  if (!isPro) return <LapsedProBanner message="Your plans and XP stay. Renew to keep training." />;
   if (completionWindow === 'open') return null;
   return <Banner icon="calendar-clock" tone="muted" message={COMPLETION_WINDOW_MESSAGES[completionWindow]} />;
 }

@@ -16,7 +16,8 @@ import { StyleSheet, View } from 'react-native';
 import { AdviceLine, Badge, Button, HeroCard } from '@/components/ui';
 import { SPACING } from '@/theme';
 
-import { IntensityBadge, SessionHeading } from './SessionHeading';
+import { IntensityBadge } from './IntensityBadge';
+import { SessionHeading } from './SessionHeading';
 import { useWeekAccess } from './useWeekAccess';
 
 interface SessionCardProps {

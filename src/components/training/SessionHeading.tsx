@@ -1,15 +1,7 @@
-import { SESSION_INTENSITY_LABELS, type SessionIntensity } from '@hoopfed/core';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Row, Text } from '@/components/ui';
-import type { Tone } from '@/theme';
-
-const INTENSITY_TONES: Record<SessionIntensity, Tone> = { light: 'water', moderate: 'fair', hard: 'brand' };
-
-export function IntensityBadge({ intensity }: { intensity: SessionIntensity }): ReactElement {
-  return <Badge text={SESSION_INTENSITY_LABELS[intensity]} tone={INTENSITY_TONES[intensity]} />;
-}
+import { Row, Text } from '@/components/ui';
 
 export function SessionHeading({
   title,

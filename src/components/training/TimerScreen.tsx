@@ -10,8 +10,8 @@ import {
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import { useAndroidBack } from '@/components/auth/useAndroidBack';
 import { Card, Screen, Text } from '@/components/ui';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useServices } from '@/services/services';
 
 import { type Action, ActionBar } from './ActionBar';

@@ -6,7 +6,7 @@ import { ProPreview } from '@/components/billing/ProPreview';
 import { Banner, GroupLabel, IconTile, ListGroup, ListRow } from '@/components/ui';
 
 import { CourtDiagram } from './CourtDiagram';
-import { IntensityBadge } from './SessionHeading';
+import { IntensityBadge } from './IntensityBadge';
 
 const BENEFITS: Benefit[] = [
   { icon: 'basketball', text: 'Drills for your position and level' },
@@ -48,7 +48,7 @@ export function TrainPreview(): ReactElement {
   return (
     <ProPreview
       title="Your drill week"
-      message="Answer four questions and get a week of workouts you can run on your own."
+      message="Answer four questions and get a week of sessions you can run on your own."
       benefits={BENEFITS}
     >
       <GroupLabel text="Sample week" />

@@ -1,6 +1,7 @@
-import { type CompletionWindow, getCompletionWindow, getWeekStart, type LocalDate } from '@hoopfed/core';
+import { type CompletionWindow, getCompletionWindow, type LocalDate } from '@hoopfed/core';
 
-import { useNow, useToday } from '@/hooks/useClock';
+import { useCanEditWeek } from '@/components/plans/useCanEditWeek';
+import { useNow } from '@/hooks/useClock';
 import { useProfile } from '@/store/hooks';
 
 interface WeekAccess {
@@ -13,11 +14,7 @@ interface WeekAccess {
 /** Returns what the player may do in the week that contains `date`. Reading is always allowed. */
 export function useWeekAccess(date: LocalDate): WeekAccess {
   const { isPro, timeZone } = useProfile();
-  const currentWeekStart = getWeekStart(useToday());
+  const canEdit = useCanEditWeek(date);
   const completionWindow = getCompletionWindow(date, useNow(), timeZone);
-  return {
-    completionWindow,
-    canComplete: isPro && completionWindow === 'open',
-    canEdit: isPro && date >= currentWeekStart,
-  };
+  return { completionWindow, canComplete: isPro && completionWindow === 'open', canEdit };
 }

@@ -12,7 +12,6 @@ const VARIANTS = {
   secondary: { background: 'slateFill', foreground: 'onFill', isLarge: true },
   destructive: { background: 'errorFill', foreground: 'onFill', isLarge: true },
   tinted: { background: 'brandTint', foreground: 'brand', isLarge: false },
-  water: { background: 'waterTint', foreground: 'water', isLarge: false },
   neutral: { background: 'mutedTint', foreground: 'ink', isLarge: false },
   text: { background: null, foreground: 'brand', isLarge: false },
 } as const;

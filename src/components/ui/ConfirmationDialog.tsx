@@ -1,6 +1,7 @@
-import { type ReactElement, useEffect } from 'react';
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
 import { Button } from './Button';
@@ -16,15 +17,7 @@ export function ConfirmationDialog({
   resolve,
 }: PendingConfirmation): ReactElement {
   const styles = useStyles();
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      resolve(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [resolve]);
+  useAndroidBack(() => resolve(false));
 
   return (
     <ScrollView

@@ -22,7 +22,7 @@ export function Icon({
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={useColors()[color]} />;
 }
 
-/** Decorative, so it gives its space to very large text. */
+/** Decorative. Renders nothing when the font scale leaves too little width for the adjacent text. */
 export function IconTile({ name, tone = 'brand' }: { name: IconName; tone?: Tone }): ReactElement | null {
   const colors = useColors();
   const { width, fontScale } = useWindowDimensions();

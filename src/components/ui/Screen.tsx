@@ -7,6 +7,7 @@ import { navigateBack } from '@/navigation';
 import { createStyleHook, SPACING } from '@/theme';
 
 import { IconButton } from './Button';
+import { FloatingButton, type FloatingButtonProps } from './FloatingButton';
 import type { IconName } from './Icon';
 import { Text } from './Text';
 import { useRefreshControl } from './useRefreshControl';
@@ -26,7 +27,8 @@ interface ScreenProps {
   cover?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  floatingAction?: ReactNode;
+  /** The main action of a tab, as a button above the bottom right corner of the content. */
+  floatingAction?: FloatingButtonProps;
   /** Pass false when the children scroll themselves, as a FlatList does. They then get no padding. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
@@ -86,7 +88,7 @@ export function Screen({
         ) : (
           children
         )}
-        {floatingAction ? <View style={styles.floatingAction}>{floatingAction}</View> : null}
+        {floatingAction && <FloatingButton {...floatingAction} />}
       </View>
       {footer ? <View style={[styles.footer, { paddingBottom: SPACING.gutter + bottomInset }]}>{footer}</View> : null}
     </KeyboardAvoidingView>
@@ -107,7 +109,6 @@ const useStyles = createStyleHook((colors) => ({
   body: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, padding: SPACING.gutter, gap: SPACING.gap },
-  floatingAction: { position: 'absolute', right: SPACING.gutter, bottom: SPACING.gutter },
   footer: {
     padding: SPACING.gutter,
     gap: SPACING.gap,

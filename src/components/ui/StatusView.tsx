@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING, useColors } from '@/theme';
 
-import { CourtVignette } from '../art/CourtVignette';
+import { CourtVignette } from './CourtVignette';
 import type { IconName } from './Icon';
 import { Text } from './Text';
 

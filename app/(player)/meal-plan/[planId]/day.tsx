@@ -3,11 +3,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { DayCard } from '@/components/mealPlans/DayCard';
-import { MissingPlanScreen } from '@/components/mealPlans/MissingPlanScreen';
 import { useCanEditDay } from '@/components/mealPlans/planHooks';
 import { PlanLinks } from '@/components/mealPlans/PlanLinks';
 import { PlannedMealRow } from '@/components/mealPlans/PlannedMealRow';
 import { SwapMealSheet } from '@/components/mealPlans/SwapMealSheet';
+import { MissingPlanScreen } from '@/components/plans/MissingPlanScreen';
 import { Card, DAY_LOAD_MARKERS, Screen, WeekStrip } from '@/components/ui';
 import { usePlayerStore, useRecord } from '@/store/hooks';
 
@@ -17,7 +17,7 @@ export default function MealPlanDayRoute(): ReactElement {
   const { planId, date } = useLocalSearchParams<{ planId: string; date: string }>();
   const plan = useRecord('mealPlans', planId);
   const dayIndex = plan?.days.findIndex((day) => day.date === date) ?? -1;
-  if (!plan || dayIndex === -1) return <MissingPlanScreen title={TITLE} />;
+  if (!plan || dayIndex === -1) return <MissingPlanScreen title={TITLE} tabPath="/fuel" />;
   return <DayScreen plan={plan} dayIndex={dayIndex} />;
 }
 

@@ -2,11 +2,11 @@ import type { MealPlan } from '@hoopfed/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { MissingPlanScreen } from '@/components/mealPlans/MissingPlanScreen';
 import { CheckLabelsBanner, DietConflictBanner } from '@/components/mealPlans/PlanBanners';
 import { useShoppingItems } from '@/components/mealPlans/planHooks';
 import { ShoppingActions } from '@/components/mealPlans/ShoppingActions';
 import { ShoppingList } from '@/components/mealPlans/ShoppingList';
+import { MissingPlanScreen } from '@/components/plans/MissingPlanScreen';
 import { OfflineBanner } from '@/components/sync/SyncBanners';
 import { Screen } from '@/components/ui';
 import { usePlayerStore, useRecord } from '@/store/hooks';
@@ -16,7 +16,7 @@ const TITLE = 'Shopping List';
 export default function ShoppingListRoute(): ReactElement {
   const { planId } = useLocalSearchParams<{ planId: string }>();
   const plan = useRecord('mealPlans', planId);
-  return plan ? <ShoppingScreen plan={plan} /> : <MissingPlanScreen title={TITLE} />;
+  return plan ? <ShoppingScreen plan={plan} /> : <MissingPlanScreen title={TITLE} tabPath="/fuel" />;
 }
 
 function ShoppingScreen({ plan }: { plan: MealPlan }): ReactElement {

@@ -3,10 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { LogMealButton } from '@/components/mealPlans/LogMealButton';
-import { MissingPlanScreen } from '@/components/mealPlans/MissingPlanScreen';
 import { useCanEditDay } from '@/components/mealPlans/planHooks';
 import { RecipeDetail } from '@/components/mealPlans/RecipeDetail';
 import { SwapMealSheet } from '@/components/mealPlans/SwapMealSheet';
+import { MissingPlanScreen } from '@/components/plans/MissingPlanScreen';
 import { Screen } from '@/components/ui';
 import { useRecord } from '@/store/hooks';
 
@@ -16,7 +16,7 @@ export default function RecipeRoute(): ReactElement {
   const { planId, mealId } = useLocalSearchParams<{ planId: string; mealId: string }>();
   const plan = useRecord('mealPlans', planId);
   const meal = plan?.meals.find(({ id }) => id === mealId);
-  if (!plan || !meal) return <MissingPlanScreen title={TITLE} />;
+  if (!plan || !meal) return <MissingPlanScreen title={TITLE} tabPath="/fuel" />;
   return <RecipeScreen plan={plan} meal={meal} />;
 }
 

@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { createStyleHook, SPACING } from '@/theme';
 
-/** The slate panel below the header of the account and onboarding screens. */
+/** A slate panel with rounded bottom corners, for `Screen`'s `cover`. */
 export function CoverPanel(props: Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {
   return <View {...props} style={useStyles().panel} />;
 }

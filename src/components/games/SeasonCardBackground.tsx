@@ -2,17 +2,17 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
 
-import { CourtLines } from '../rank/art/CourtLines';
-import { MetalGradient } from '../rank/art/MetalGradient';
-import { TIER_PALETTES } from '../rank/art/palettes';
+import { CourtLines } from '@/components/rank/art/CourtLines';
+import { MetalGradient } from '@/components/rank/art/MetalGradient';
+import { TIER_PALETTES } from '@/components/rank/art/palettes';
 
 /** The 4:5 portrait format of photo feeds. */
-export const STAT_CARD_LAYOUT = { width: 360, height: 450, padding: 20 } as const;
+export const SEASON_CARD_LAYOUT = { width: 360, height: 450, padding: 20 } as const;
 
-const { width, height } = STAT_CARD_LAYOUT;
+const { width, height } = SEASON_CARD_LAYOUT;
 const STRIPE_HEIGHT = 5;
 
-export function StatCardBackground({ tier, scale }: { tier: number; scale: number }): ReactElement {
+export function SeasonCardBackground({ tier, scale }: { tier: number; scale: number }): ReactElement {
   const baseId = useId();
   const glowId = useId();
   const metalId = useId();

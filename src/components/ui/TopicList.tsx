@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type IconName, IconTile, ListGroup, Row, Text } from '@/components/ui';
 import { SPACING } from '@/theme';
+
+import { type IconName, IconTile } from './Icon';
+import { ListGroup } from './ListRow';
+import { Row } from './Row';
+import { Text } from './Text';
 
 export interface Topic {
   icon: IconName;

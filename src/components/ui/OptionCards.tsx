@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName, IconTile, Text, Touchable } from '@/components/ui';
 import { playTapHaptic } from '@/haptics';
 import { CARD_SHADOW, createStyleHook, RADIUS, SPACING } from '@/theme';
+
+import { Icon, type IconName, IconTile } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface OptionCardsProps<Value> {
   /** The accessible name of the group. */

@@ -1,22 +1,30 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, type IconName } from '@/components/ui';
+import { SPACING } from '@/theme';
+
+import { Button } from './Button';
+import type { IconName } from './Icon';
 
 const BUTTON_HEIGHT = 56;
 
-/** The main action of a tab, for `Screen`'s `floatingAction`. */
-export function FloatingButton(props: {
+export interface FloatingButtonProps {
   title: string;
   icon: IconName;
+  /** Replaces `title` as the accessible name. */
   label?: string;
   onPress(): void;
-}): ReactElement {
+}
+
+export function FloatingButton(props: FloatingButtonProps): ReactElement {
   return <Button {...props} style={styles.button} />;
 }
 
 const styles = StyleSheet.create({
   button: {
+    position: 'absolute',
+    right: SPACING.gutter,
+    bottom: SPACING.gutter,
     minHeight: BUTTON_HEIGHT,
     paddingHorizontal: 22,
     borderRadius: BUTTON_HEIGHT / 2,

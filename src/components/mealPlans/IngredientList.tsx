@@ -23,26 +23,9 @@ export function IngredientList({ ingredients }: { ingredients: RecipeIngredient[
   );
 }
 
-export function StepList({ steps }: { steps: string[] }): ReactElement {
-  return (
-    <View role="list" style={styles.steps}>
-      {steps.map((step, index) => (
-        <View key={step} accessible role="listitem" style={styles.line}>
-          <Text variant="strong" color="brand" style={styles.stepNumber}>
-            {index + 1}
-          </Text>
-          <Text style={styles.lineText}>{step}</Text>
-        </View>
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   ingredients: { gap: 6 },
-  steps: { gap: 10 },
   line: { flexDirection: 'row', gap: SPACING.gap },
   lineText: { flex: 1 },
   amount: { minWidth: 72 },
-  stepNumber: { minWidth: 14 },
 });
