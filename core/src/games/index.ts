@@ -3,3 +3,4 @@ export * from './form';
 export * from './gameLog';
 export * from './schema';
 export * from './season';
+export * from './unloggedGames';

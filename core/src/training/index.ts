@@ -2,6 +2,7 @@ export * from './completion';
 export * from './diagram';
 export * from './drill';
 export * from './drillTimer';
+export * from './gameConflicts';
 export * from './labels';
 export * from './plan';
 export * from './requests';

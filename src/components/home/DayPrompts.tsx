@@ -1,5 +1,11 @@
-import { addLocalDays, getEventEndMs, type LocalDate, XP_POINTS } from '@hoopfed/core';
-import { maxBy, sumBy } from 'es-toolkit';
+import {
+  addLocalDays,
+  findUnloggedGame,
+  isDrillCompleted,
+  type LocalDate,
+  sumDrillMinutes,
+  XP_POINTS,
+} from '@hoopfed/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -18,22 +24,18 @@ export function DayPrompts({ today }: { today: LocalDate }): ReactElement {
   );
 }
 
-/** Offers the latest finished game since yesterday that has no log. A log without an event covers its day's games. */
+/** Offers the latest finished game since yesterday that has no log. */
 function BoxScorePrompt({ today }: { today: LocalDate }): ReactElement | null {
-  const nowMs = useNow().getTime();
+  const now = useNow();
   const yesterday = addLocalDays(today, -1);
   const gameLogs = useRecordsBetween('gameLogs', yesterday, today);
-  const unloggedGames = useRecordsBetween('scheduleEvents', yesterday, today)
-    .filter((event) => event.type === 'game' && getEventEndMs(event) <= nowMs)
-    .filter(
-      ({ id, localDate }) => !gameLogs.some((log) => (log.eventId ? log.eventId === id : log.playedOn === localDate)),
-    );
-  const game = maxBy(unloggedGames, getEventEndMs);
+  const events = useRecordsBetween('scheduleEvents', yesterday, today);
+  const game = findUnloggedGame(events, gameLogs, now);
   if (!game) return null;
   return (
     <RowCard
       title="How did you play?"
-      subtitle={`${game.title} · add your stats for +${XP_POINTS.game} XP`}
+      subtitle={`${game.title} · log your box score for +${XP_POINTS.game} XP`}
       leading={<IconTile name="trophy" />}
       onPress={() => router.navigate(`/games/new?eventId=${game.id}`)}
     />
@@ -42,13 +44,13 @@ function BoxScorePrompt({ today }: { today: LocalDate }): ReactElement | null {
 
 function SessionPrompt({ today }: { today: LocalDate }): ReactElement | null {
   const { isPro } = useProfile();
-  const remainingDrills = useRecordsBetween('drills', today, today).filter((drill) => drill.completedAt === null);
+  const remainingDrills = useRecordsBetween('drills', today, today).filter((drill) => !isDrillCompleted(drill));
   const isGameDay = useRecordsBetween('scheduleEvents', today, today).some((event) => event.type === 'game');
   if (!isPro || isGameDay || remainingDrills.length === 0) return null;
   return (
     <RowCard
-      title="Today’s workout"
-      subtitle={`${formatCount(remainingDrills.length, 'drill')} to go · ${sumBy(remainingDrills, (drill) => drill.minutes)} min`}
+      title="Today’s session"
+      subtitle={`${formatCount(remainingDrills.length, 'drill')} to go · ${sumDrillMinutes(remainingDrills)} min`}
       leading={<IconTile name="basketball" />}
       onPress={() => router.navigate(`/training/sessions/${today}`)}
     />

@@ -1,11 +1,4 @@
-import {
-  addLocalDays,
-  countDaysBetween,
-  DAYS_PER_WEEK,
-  type Drill,
-  isDrillCompleted,
-  type TrainingPlan,
-} from '@hoopfed/core';
+import { addLocalDays, DAYS_PER_WEEK, type Drill, findGameConflictDate, type TrainingPlan } from '@hoopfed/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -14,9 +7,8 @@ import { formatDate } from '@/format';
 import { useToday } from '@/hooks/useClock';
 import { useProfile, useRecordsBetween } from '@/store/hooks';
 
-/** The planner keeps sessions within a day of a game light, so a heavier one means that the game was added later. */
 export function GameConflictBanner({ plan, drills }: { plan: TrainingPlan; drills: Drill[] }): ReactElement | null {
-  const { weekStart, sessions } = plan;
+  const { weekStart } = plan;
   const { isPro } = useProfile();
   const today = useToday();
   const events = useRecordsBetween(
@@ -24,12 +16,8 @@ export function GameConflictBanner({ plan, drills }: { plan: TrainingPlan; drill
     addLocalDays(weekStart, -1),
     addLocalDays(weekStart, DAYS_PER_WEEK),
   );
-  const games = events.filter((event) => event.type === 'game');
-  const conflictDate = sessions
-    .filter((session) => session.intensity !== 'light')
-    .map((session) => addLocalDays(weekStart, session.dayIndex))
-    .filter((date) => date >= today && drills.some((drill) => drill.localDate === date && !isDrillCompleted(drill)))
-    .find((date) => games.some((game) => Math.abs(countDaysBetween(date, game.localDate)) <= 1));
+  const gameDates = events.filter((event) => event.type === 'game').map((game) => game.localDate);
+  const conflictDate = findGameConflictDate(plan, drills, gameDates, today);
   if (!isPro || conflictDate === undefined) return null;
   return (
     <Banner
