@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -38,8 +38,13 @@ export function ProgressBar({ label, fraction, color = 'brandFill' }: ProgressBa
   );
 }
 
-/** A bar with its label on the left and its value on the right. */
-export function LabeledBar({ label, valueText, ...barProps }: ProgressBarProps & { valueText: string }): ReactElement {
+interface BarLabelProps {
+  label: string;
+  valueText: string;
+}
+
+/** Shows `label` and `valueText` above a bar. Screen readers skip both, so the bar's accessible name must state them. */
+export function BarLabel({ label, valueText, children }: BarLabelProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (
@@ -50,8 +55,16 @@ export function LabeledBar({ label, valueText, ...barProps }: ProgressBarProps &
         </Text>
         <Text variant="captionStrong">{valueText}</Text>
       </Row>
-      <ProgressBar {...barProps} label={`${label} ${valueText}`} />
+      {children}
     </View>
+  );
+}
+
+export function LabeledBar({ label, valueText, ...barProps }: ProgressBarProps & BarLabelProps): ReactElement {
+  return (
+    <BarLabel label={label} valueText={valueText}>
+      <ProgressBar {...barProps} label={`${label} ${valueText}`} />
+    </BarLabel>
   );
 }
 

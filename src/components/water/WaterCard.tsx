@@ -1,14 +1,15 @@
 import type { LocalDate, Units } from '@hoopfed/core';
 import { type ReactElement, useState } from 'react';
 
-import { Card, IconButton, LabeledBar, Row, showErrorToast, Text, Touchable } from '@/components/ui';
+import { Card, IconButton, Row, showErrorToast, Text, Touchable } from '@/components/ui';
 import { playTapHaptic } from '@/haptics';
 import { logWater, undoLastWaterEntry } from '@/store/actions/water';
 import { usePlayerStore, useProfile } from '@/store/hooks';
 import { createStyleHook, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
 import { WaterAmountSheet } from './WaterAmountSheet';
-import { formatWaterAmount, formatWaterProgress } from './waterText';
+import { WaterBar } from './WaterBar';
+import { formatWaterAmount } from './waterText';
 
 const QUICK_AMOUNTS_ML = [250, 500];
 
@@ -32,12 +33,7 @@ export function WaterCard({ date, totalMl, targetMl, isToday }: WaterCardProps):
 
   return (
     <Card>
-      <LabeledBar
-        label="Water"
-        valueText={formatWaterProgress(totalMl, targetMl, units)}
-        fraction={totalMl / targetMl}
-        color="water"
-      />
+      <WaterBar totalMl={totalMl} targetMl={targetMl} units={units} />
       <Row style={styles.buttons}>
         {QUICK_AMOUNTS_ML.map((ml) => (
           <QuickAddButton key={ml} date={date} ml={ml} units={units} />
