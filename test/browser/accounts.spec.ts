@@ -8,10 +8,10 @@ import { logGame } from '../support/games';
 import { postMealPlan } from '../support/mealPlans';
 import { createApiClient, createPlayer, PROFILE_INPUT } from '../support/player';
 import { buildPlan } from '../support/training';
-import { clickButton, fillBodyStep, fillTextbox } from './support/accountForms';
+import { fillBodyStep } from './support/bodyStep';
+import { clickButton, fillTextbox, getButton, getTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 
-const getTab = (page, name) => page.getByRole('tab', { name });
 const pullProfile = async (player) => (await player.pullAll()).profile;
 
 async function createPlayerWithPassword(backend) {
@@ -108,7 +108,7 @@ test('the export is a zip file with the records and photos', async ({ app, backe
   const { body: meal } = await player.scanMeal();
   await app.openPath('/settings', player);
   const pendingDownload = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export my data' }).click();
+  await clickButton(page, /Export my data/);
   const files = unzipSync(await readFile(await (await pendingDownload).path()));
   expect(Object.keys(files)).toEqual(expect.arrayContaining(['meals.json', `photos/2027-01-13-${meal.id}.jpg`]));
 });
@@ -116,7 +116,7 @@ test('the export is a zip file with the records and photos', async ({ app, backe
 test('deleting the account warns about the subscription and returns to Welcome', async ({ app, backend, page }) => {
   const player = await createPlayer(backend);
   await app.openPath('/settings', player);
-  await page.getByRole('button', { name: 'Delete account' }).click();
+  await clickButton(page, /Delete account/);
   await expect(page.getByText('Cancel it separately')).toBeVisible();
   await clickButton(page, 'Delete everything');
   await expect(page.getByRole('heading', { name: 'Fuel for the fourth quarter.' })).toBeVisible();
@@ -152,6 +152,6 @@ test('check 12: signing in on a fresh install restores meals, games and plans', 
   await expect(page.getByRole('button', { name: todayMeal.recipe.title }).first()).toBeVisible();
 
   await getTab(page, 'Card').click();
-  await page.getByRole('button', { name: 'Stat Card' }).click();
-  await expect(page.getByRole('button', { name: 'Northside' })).toBeVisible();
+  await clickButton(page, /Stat Card/);
+  await expect(getButton(page, /Northside/)).toBeVisible();
 });

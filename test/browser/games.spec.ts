@@ -3,18 +3,18 @@ import sharp from 'sharp';
 import { logGame } from '../support/games';
 import { createPlayer } from '../support/player';
 import { fillBoxScore, getBoxScoreInput } from './support/boxScore';
+import { clickButton, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const ATTEMPTS_MESSAGE = 'Made shots can’t be more than attempts.';
 
-const pressButton = (page, name, options) => page.getByRole('button', { name, exact: true }).click(options);
 const getStatCard = (page) => page.getByRole('img', { name: /^Stat Card of/ });
 
 test('check 5: 8 made of 5 attempts blocks saving with a message', async ({ app, backend, page }) => {
   const player = await createPlayer(backend);
   await app.openPath('/games/new', player);
   await fillBoxScore(page, { fgm: 8, fga: 5 });
-  await pressButton(page, /^Save game/);
+  await clickButton(page, /^Save game/);
   await expect(page.getByRole('alert')).toContainText(ATTEMPTS_MESSAGE);
   await expect(page).toHaveURL(/games\/new$/);
   expect((await player.pullAll()).gameLogs).toEqual([]);
@@ -23,9 +23,9 @@ test('check 5: 8 made of 5 attempts blocks saving with a message', async ({ app,
 test('check 6: games of 20 and 30 points give 25.0 PPG and a season high of 30', async ({ app, backend, page }) => {
   await app.openPath('/stats', await createPlayer(backend));
   for (const pts of [20, 30]) {
-    await pressButton(page, 'Log a game');
+    await clickButton(page, 'Log a game');
     await fillBoxScore(page, { pts });
-    await pressButton(page, /^Save game/);
+    await clickButton(page, /^Save game/);
   }
   await expect(getStatCard(page)).toContainText(/25\.0\s*PPG/);
   await expect(getStatCard(page)).toContainText(/SEASON HIGH\s*30/);
@@ -43,7 +43,7 @@ test('lowering the made shots clears the error on the attempts', async ({ app, b
 test('the points warning offers the total of the made shots', async ({ app, backend, page }) => {
   await app.openPath('/games/new', await createPlayer(backend));
   await fillBoxScore(page, { pts: 22, fgm: 8, fga: 15, tpm: 3, tpa: 7, ftm: 5, fta: 6 });
-  await pressButton(page, 'Use 24');
+  await clickButton(page, 'Use 24');
   await expect(getBoxScoreInput(page, 'pts')).toHaveValue('24');
 });
 
@@ -51,10 +51,10 @@ test('a scheduled game saved offline with three taps syncs once', async ({ app, 
   const player = await createPlayer(backend);
   const event = await player.addEvent({ startsAt: '2027-01-13T00:00:00Z' });
   await app.openPath('/schedule', player);
-  await pressButton(page, 'Log box score');
+  await clickButton(page, 'Log box score');
   await fillBoxScore(page, { pts: 12, fgm: 6, fga: 9 });
   await context.setOffline(true);
-  await pressButton(page, /^Save game/, { clickCount: 3 });
+  await getButton(page, /^Save game/).click({ clickCount: 3 });
   await expect(getStatCard(page)).toContainText('1 GAME');
   await context.setOffline(false);
   await expect.poll(player.pullAll).toMatchObject({
@@ -69,11 +69,11 @@ test('a game that another phone logged first can be kept as a separate one', asy
   await app.openPath(`/games/new?eventId=${event.id}`, player);
   await fillBoxScore(page, { pts: 12 });
   await logGame(player, { eventId: event.id });
-  await pressButton(page, /^Save game/);
-  await pressButton(page, 'Review');
-  await pressButton(page, 'Fix');
+  await clickButton(page, /^Save game/);
+  await clickButton(page, 'Review');
+  await clickButton(page, 'Fix');
   await expect(page.getByText(/already has a box score from another phone/)).toBeVisible();
-  await pressButton(page, 'Save changes');
+  await clickButton(page, 'Save changes');
   await expect.poll(async () => (await player.pullAll()).gameLogs).toHaveLength(2);
 });
 
@@ -81,9 +81,9 @@ test('a correction updates the Stat Card', async ({ app, backend, page }) => {
   const player = await createPlayer(backend);
   await logGame(player);
   await app.openPath('/stats', player);
-  await pressButton(page, /^vs Northside/);
+  await clickButton(page, /^vs Northside/);
   await fillBoxScore(page, { reb: 11 });
-  await pressButton(page, 'Save changes');
+  await clickButton(page, 'Save changes');
   await expect(getStatCard(page)).toContainText(/11\.0\s*RPG/);
 });
 
@@ -91,9 +91,9 @@ test('deleting a game revokes its XP', async ({ app, backend, page }) => {
   const player = await createPlayer(backend);
   await logGame(player);
   await app.openPath('/stats', player);
-  await pressButton(page, /^vs Northside/);
-  await pressButton(page, 'Delete game');
-  await pressButton(page, 'Delete');
+  await clickButton(page, /^vs Northside/);
+  await clickButton(page, 'Delete game');
+  await clickButton(page, 'Delete');
   await expect(page.getByText('No games yet in 2026–27')).toBeVisible();
   await expect.poll(player.pullAll).toMatchObject({ gameLogs: [], profile: { xp: 0 } });
 });
@@ -103,8 +103,8 @@ test('the season picker shows an earlier season', async ({ app, backend, page })
   await logGame(player, { playedOn: '2026-09-01', pts: 20 });
   await logGame(player, { playedOn: '2026-08-31', pts: 9 });
   await app.openPath('/stats', player);
-  await pressButton(page, 'Pick a season');
-  await pressButton(page, /^2025–26 season/);
+  await clickButton(page, 'Pick a season');
+  await clickButton(page, /^2025–26 season/);
   await expect(getStatCard(page)).toContainText(/9\.0\s*PPG/);
 });
 
@@ -117,7 +117,7 @@ for (const deviceScaleFactor of [2, 3]) {
       await logGame(player);
       await app.openPath('/stats', player);
       const downloadEvent = page.waitForEvent('download');
-      await pressButton(page, 'Share');
+      await clickButton(page, 'Share');
       const image = sharp(await (await downloadEvent).path());
       expect(await image.metadata()).toMatchObject({ format: 'png', width: 1080, height: 1350 });
       expect((await image.stats()).isOpaque).toBe(true);

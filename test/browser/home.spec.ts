@@ -2,19 +2,20 @@ import { createPlayerWithMealPlan } from '../support/mealPlans';
 import { createPlayer } from '../support/player';
 import { createPlayerWithPlan } from '../support/training';
 import { fillBoxScore } from './support/boxScore';
+import { clickButton, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('Water: +250, +500, undo and a 32 fl oz bottle make 1,196 ml', async ({ app, backend, page }) => {
   const player = await createPlayer(backend);
   await app.openPath('/', player);
-  await page.getByRole('button', { name: '+250 ml' }).click();
-  await page.getByRole('button', { name: '+500 ml' }).click();
+  await clickButton(page, /\+250 ml/);
+  await clickButton(page, /\+500 ml/);
   await expect(page.getByText('750 of 2,870 ml')).toBeVisible();
-  await page.getByRole('button', { name: 'Undo last water' }).click();
-  await page.getByRole('button', { name: 'Other water amount' }).click();
+  await clickButton(page, 'Undo last water');
+  await clickButton(page, 'Other water amount');
   await page.getByRole('radio', { name: 'fl oz' }).click();
   await page.getByRole('textbox', { name: 'Amount' }).fill('32');
-  await page.getByRole('button', { name: 'Add water' }).click();
+  await clickButton(page, 'Add water');
 
   await expect(page.getByText('1,196 of 2,870 ml')).toBeVisible();
   const listStoredAmounts = async () => (await player.pullAll()).hydrationEntries.map((entry) => entry.ml).sort();
@@ -26,7 +27,7 @@ test('water is added to and undone on an earlier day', async ({ app, backend, pa
   await app.openPath('/', player);
   for (const name of ['Earlier days', '+500 ml', '+250 ml']) await page.getByRole('button', { name }).click();
   await expect(page.getByText('750 of 2,870 ml')).toBeVisible();
-  await page.getByRole('button', { name: 'Undo last water' }).click();
+  await clickButton(page, 'Undo last water');
   await expect(page.getByText('500 of 2,870 ml')).toBeVisible();
   await expect.poll(player.pullAll).toMatchObject({ hydrationEntries: [{ localDate: '2027-01-12', ml: 500 }] });
 });
@@ -44,7 +45,7 @@ test('the date picker opens a day 18 months back', async ({ app, backend, page }
   const player = await createPlayer(backend);
   await player.logWater({ at: '2025-07-13T12:00:00-04:00', ml: 1234 });
   await app.openPath('/', player);
-  await page.getByRole('button', { name: 'Earlier days' }).click();
+  await clickButton(page, 'Earlier days');
   await page.getByLabel('Go to date').fill('2025-07-13');
   await expect(page.getByText('1,234 of 2,870 ml')).toBeVisible();
 });
@@ -52,13 +53,13 @@ test('the date picker opens a day 18 months back', async ({ app, backend, page }
 test('the planned lunch is offered until another lunch is logged', async ({ app, backend, page }) => {
   const { player } = await createPlayerWithMealPlan(backend);
   await app.openPath('/', player);
-  await expect(page.getByRole('button', { name: /Lunch · 12:30/ })).toBeVisible();
+  await expect(getButton(page, /Lunch · 12:30/)).toBeVisible();
   await player.scanMeal();
   await page.reload();
-  await expect(page.getByRole('button', { name: /(Snack|Dinner) · \d/ })).toBeVisible();
+  await expect(getButton(page, /(Snack|Dinner) · \d/)).toBeVisible();
 });
 
-test('a game added after the meal plan brings back the pre-game advice', async ({ app, backend, page }) => {
+test('a game added after the meal plan restores the pre-game advice', async ({ app, backend, page }) => {
   const { player } = await createPlayerWithMealPlan(backend);
   await player.addEvent({ startsAt: '2027-01-13T16:00:00-05:00' });
   await app.openPath('/', player);
@@ -69,18 +70,18 @@ test('last night’s game is offered until its box score is saved', async ({ app
   const player = await createPlayer(backend);
   await player.addEvent({ startsAt: '2027-01-12T19:00:00-05:00' });
   await app.openPath('/', player);
-  await page.getByRole('button', { name: 'How did you play?' }).click();
+  await clickButton(page, /How did you play\?/);
   await fillBoxScore(page, { pts: 12, fgm: 6, fga: 9 });
-  await page.getByRole('button', { name: 'Save game' }).click();
+  await clickButton(page, /Save game/);
   await expect(page).toHaveURL(/\/stats/);
-  await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('button', { name: /^Rookie, 25 XP/ })).toBeVisible();
+  await clickButton(page, 'Back');
+  await expect(getButton(page, /^Rookie, 25 XP/)).toBeVisible();
   await expect(page.getByText('How did you play?')).toBeHidden();
 });
 
-test('today’s workout opens at its first drill', async ({ app, backend, page }) => {
+test('today’s session opens at its first drill', async ({ app, backend, page }) => {
   const { player } = await createPlayerWithPlan(backend);
   await app.openPath('/', player);
-  await page.getByRole('button', { name: 'Today’s workout' }).click();
+  await clickButton(page, /Today’s session/);
   await expect(page.getByText(/^Drill 1 of/)).toBeVisible();
 });

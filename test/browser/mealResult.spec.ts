@@ -1,4 +1,5 @@
 import { createPlayer } from '../support/player';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 async function openScannedMeal({ app, backend }, profileFields = {}) {
@@ -9,7 +10,7 @@ async function openScannedMeal({ app, backend }, profileFields = {}) {
 
 test('three items show without scrolling at 390 x 844', async ({ app, backend, page }) => {
   await openScannedMeal({ app, backend });
-  await expect(page.getByRole('button', { name: /^Change broccoli/ })).toBeInViewport({ ratio: 0.9 });
+  await expect(getButton(page, /^Change broccoli/)).toBeInViewport({ ratio: 0.9 });
 });
 
 test('a player with a nut allergy is warned about an item with nuts', async ({ app, backend, page }) => {

@@ -1,7 +1,8 @@
 import { logGame } from '../support/games';
 import { createPlayer, getPlatePhoto } from '../support/player';
+import { clickButton, getButton, getTab } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton, pickPhoto } from './support/scan';
+import { pickPhoto } from './support/scan';
 
 /** Several times the delay after which a due upgrade starts. */
 const UPGRADE_TIMEOUT_MS = 2500;
@@ -17,7 +18,7 @@ async function expectNoUpgrade(page) {
 test('check 7: a 17-year-old has a disabled toggle and no list', async ({ app, backend, page }) => {
   await (await createPlayer(backend)).request('PUT', '/leaderboard', { optIn: true });
   await app.openPath('/card', await createPlayer(backend, { birthDate: '2009-06-01' }));
-  await getButton(page, /^Leaderboard/).click();
+  await clickButton(page, /^Leaderboard/);
   await expect(page.getByText('Locked until you’re 18')).toBeVisible();
   await expect(page.getByRole('switch')).toBeDisabled();
   await expect(page.getByRole('group', { name: /number \d/i })).toHaveCount(0);
@@ -36,23 +37,23 @@ test('a new handle replaces the old one on the leaderboard', async ({ app, backe
   const player = await createPlayer(backend);
   await player.request('PUT', '/leaderboard', { optIn: true });
   await app.openPath('/leaderboard', player);
-  await getButton(page, 'New handle').click();
-  await getButton(page, 'Get a new handle').click();
+  await clickButton(page, 'New handle');
+  await clickButton(page, 'Get a new handle');
   await expect(getOwnRow(page)).not.toContainText(player.profile.handle);
   await expect(getOwnRow(page)).toContainText((await player.pullAll()).profile.handle);
 });
 
 test('check 10: a meal at 195 XP makes Prospect, and the upgrade plays once', async ({ app, backend, page }) => {
   await app.openPath('/', await createPlayer(backend, { xp: 195 }));
-  await getButton(page, 'Scan').click();
+  await clickButton(page, 'Scan');
   await pickPhoto(page, await getPlatePhoto());
   await expect(getButton(page, 'Why this score')).toBeVisible();
-  await getButton(page, 'Done').click();
+  await clickButton(page, 'Done');
   await expect(getUpgrade(page)).toContainText('You made Prospect');
-  await getButton(page, 'Keep going').click();
+  await clickButton(page, 'Keep going');
 
   await page.reload();
-  await page.getByRole('tab', { name: 'Card' }).click();
+  await getTab(page, 'Card').click();
   await expect(page.getByRole('img', { name: /^Prospect card.*205 XP$/ })).toBeVisible();
   await expectNoUpgrade(page);
 });
@@ -63,18 +64,18 @@ test('an upgrade is deferred until an open form closes', async ({ app, backend, 
   await app.openPath('/games/new', player);
   await expect(getButton(page, /^Save game/)).toBeVisible();
   await expectNoUpgrade(page);
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
   await expect(getUpgrade(page)).toBeVisible();
 });
 
 test('an upgrade is deferred until an open sheet closes', async ({ app, backend, page }) => {
   const player = await createPlayer(backend, { xp: 195 });
   await app.openPath('/card', player);
-  await getButton(page, /See all tiers/).click();
+  await clickButton(page, /See all tiers/);
   await logGame(player);
   await page.clock.fastForward('01:00');
   await expect(page.getByRole('radio', { name: 'Prospect, 200 XP, earned' })).toBeVisible();
   await expectNoUpgrade(page);
-  await getButton(page, 'Close').click();
+  await clickButton(page, 'Close');
   await expect(getUpgrade(page)).toBeVisible();
 });

@@ -5,8 +5,9 @@ import sharp from 'sharp';
 import { require as requireWithTsx } from 'tsx/cjs/api';
 
 import { createPlayer, getPlatePhoto } from '../support/player';
+import { clickButton, getButton } from './support/controls';
 import { expect } from './support/fixtures';
-import { getButton, pickPhoto, takePhoto, test } from './support/scan';
+import { pickPhoto, takePhoto, test } from './support/scan';
 
 const PLATES_DIR = process.env.PLATES_DIR;
 
@@ -19,7 +20,7 @@ function getScoreRing(page, fuelScore) {
 async function openScan({ app, page, backend }) {
   const player = await createPlayer(backend);
   await app.openPath('/', player);
-  await getButton(page, 'Scan').click();
+  await clickButton(page, 'Scan');
   return player;
 }
 
@@ -55,19 +56,19 @@ async function expectScanResult(page, player) {
     await expect(page.getByRole('group', { name })).toBeVisible();
   }
   await expect(page.getByText(meal.tip).filter({ visible: true })).toBeVisible();
-  await getButton(page, 'Done').click();
+  await clickButton(page, 'Done');
   await expect(getButton(page, /^Rookie, 10 XP/)).toBeVisible();
 }
 
 async function expectUnchargedFailure(page) {
   await expect(page.getByText(UNREADABLE_PLATE_MESSAGE)).toBeVisible();
-  await getButton(page, 'Retake photo').click();
+  await clickButton(page, 'Retake photo');
   await expect(page.getByText('2 of 2 scans left today')).toBeVisible();
 }
 
 test('check 1: a free player with 2 scans sees the paywall prompt and no camera', async ({ app, page, backend }) => {
   await app.openPath('/', await createPlayerAtLimit(backend));
-  await getButton(page, 'Scan').click();
+  await clickButton(page, 'Scan');
   await expect(getButton(page, 'Go Pro for unlimited scans')).toBeVisible();
   await expect(page.locator('video')).toHaveCount(0);
 });
@@ -90,10 +91,10 @@ test('check 4: deleting a meal revokes its XP and updates the daily score', asyn
   await player.scanMeal();
   await app.openPath('/', player);
   await expect(getScoreRing(page)).toBeVisible();
-  await getButton(page, /^White rice, chicken breast, broccoli/).click();
-  await getButton(page, 'Delete meal').click();
+  await clickButton(page, /^White rice, chicken breast, broccoli/);
+  await clickButton(page, 'Delete meal');
   await expect(page.getByRole('alertdialog')).toContainText('The scan still counts');
-  await getButton(page, 'Delete').click();
+  await clickButton(page, 'Delete');
   await expect(getButton(page, /^Rookie, 0 XP/)).toBeVisible();
   await expect(page.getByRole('img', { name: 'No Fuel Score yet' })).toBeVisible();
   await expect.poll(async () => (await player.pullAll()).profile.xp).toBe(0);
@@ -104,7 +105,7 @@ test('check 11: an offline scan is pending and is scored on reconnect', async ({
   await context.setOffline(true);
   await takePhoto(page);
   await expect(page.getByText('This meal gets its score as soon as you reconnect.')).toBeVisible();
-  await getButton(page, 'Done').click();
+  await clickButton(page, 'Done');
   await expect(getButton(page, /^Meal photo.*Pending$/)).toBeVisible();
   await context.setOffline(false);
   await expect(getButton(page, /^White rice.*scored \d+$/)).toBeVisible();
@@ -121,8 +122,8 @@ test('a meal can be typed in while the reader is busy', async ({ app, page, back
   backend.plateReader.readPlate = () => Promise.reject(new DomainError('unavailable', 'The reader is busy.'));
   const player = await openScan({ app, page, backend });
   await takePhoto(page);
-  await getButton(page, 'Add items manually').click();
-  await getButton(page, /^Banana,/).click();
+  await clickButton(page, 'Add items manually');
+  await clickButton(page, /^Banana,/);
   await expect.poll(() => getStoredItems(player)).toEqual([['banana', expect.any(Number)]]);
 });
 
@@ -165,8 +166,8 @@ test('a file that is not an image is refused on the phone', async ({ app, page, 
 
 test('two taps replace an item from its label on the photo', async ({ app, page, backend }) => {
   const player = await openScoredMeal({ app, backend });
-  await getButton(page, 'White rice on the photo').click();
-  await getButton(page, /^Oatmeal, 2 cups/).click();
+  await clickButton(page, 'White rice on the photo');
+  await clickButton(page, /^Oatmeal, 2 cups/);
   await expect.poll(() => getStoredItems(player)).toContainEqual(['oatmeal', expect.any(Number)]);
 });
 
@@ -179,35 +180,35 @@ test('rapid taps on a stepper all count', async ({ app, page, backend }) => {
 
 test('an amount can be typed in ounces with a decimal comma', async ({ app, page, backend }) => {
   const player = await openScoredMeal({ app, backend });
-  await getButton(page, /^Change chicken breast/).click();
+  await clickButton(page, /^Change chicken breast/);
   await page.getByLabel('Amount in grams').fill('6,5');
   await page.getByRole('radio', { name: 'ounces' }).click();
-  await getButton(page, 'Save amount').click();
+  await clickButton(page, 'Save amount');
   await expect.poll(() => getStoredItems(player)).toContainEqual(['chicken-breast', 184]);
 });
 
 test('“That’s not it” replaces the whole plate from search', async ({ app, page, backend }) => {
   const player = await openScoredMeal({ app, backend });
-  await getButton(page, 'That’s not it').click();
+  await clickButton(page, 'That’s not it');
   await page.getByLabel('Search foods').fill('steak burito');
-  await getButton(page, /^Steak burrito,/).click();
+  await clickButton(page, /^Steak burrito,/);
   await expect.poll(() => getStoredItems(player)).toEqual([['steak-burrito', 460]]);
 });
 
 test('a snack that is replaced by a full dish can be switched to lunch', async ({ app, page, backend }) => {
   backend.plateReader.readPlate = async () => ({ items: [{ foodId: 'banana', grams: 120 }] });
   await openScoredMeal({ app, backend });
-  await getButton(page, 'That’s not it').click();
-  await getButton(page, /^Chicken burrito,/).click();
-  await getButton(page, 'Switch').click();
+  await clickButton(page, 'That’s not it');
+  await clickButton(page, /^Chicken burrito,/);
+  await clickButton(page, 'Switch');
   await expect(page.getByRole('radio', { name: 'Lunch' })).toBeChecked();
 });
 
 test('undo restores the plate', async ({ app, page, backend }) => {
   await openScoredMeal({ app, backend });
-  await getButton(page, 'Double, whole plate').click();
+  await clickButton(page, 'Double, whole plate');
   await expect(page.getByText('4 cups · 632 g')).toBeVisible();
-  await getButton(page, 'Undo').click();
+  await clickButton(page, 'Undo');
   await expect(page.getByText('2 cups · 316 g')).toBeVisible();
 });
 
@@ -215,9 +216,9 @@ test('a recent meal is logged again in three taps from Home', async ({ app, page
   const player = await createPlayer(backend);
   await player.logMeal();
   await app.openPath('/', player);
-  await getButton(page, 'Scan').click();
-  await getButton(page, 'Type it in').click();
-  await getButton(page, 'Log again: White rice, chicken breast').click();
+  await clickButton(page, 'Scan');
+  await clickButton(page, 'Type it in');
+  await clickButton(page, 'Log again: White rice, chicken breast');
   await expect(getButton(page, 'Why this score')).toBeVisible();
   await expect.poll(async () => (await player.pullAll()).meals).toHaveLength(2);
 });

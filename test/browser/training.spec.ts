@@ -2,11 +2,8 @@ import { addLocalDays } from '@hoopfed/core';
 
 import { createPlayer } from '../support/player';
 import { createPlayerWithPlan } from '../support/training';
+import { clickButton, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 function getDrillRow(page, { name }) {
   return page.getByText(name, { exact: true });
@@ -23,17 +20,17 @@ test('check 9: a free player subscribes, builds a week and earns 15 XP once for 
 }) => {
   const player = await createPlayer(backend);
   await app.openPath('/train', player);
-  await pressButton(page, 'See Pro plans');
+  await clickButton(page, 'See Pro plans');
   await page.getByRole('radio', { name: 'Yearly, $59.99 a year' }).click();
-  await pressButton(page, 'Subscribe · $59.99 a year');
-  await pressButton(page, 'Set up my week');
+  await clickButton(page, 'Subscribe · $59.99 a year');
+  await clickButton(page, 'Set up my week');
   await page.getByRole('radio', { name: 'Handling' }).click();
-  await pressButton(page, 'Build my week');
-  await expect(page.getByRole('button', { name: 'Start session' })).toBeVisible();
+  await clickButton(page, 'Build my week');
+  await expect(getButton(page, 'Start session')).toBeVisible();
 
   const drill = (await player.pullAll()).drills.find(({ dayIndex, order }) => dayIndex === 2 && order === 0);
   await getDrillRow(page, drill).click();
-  await page.getByRole('button', { name: 'Complete · +15 XP' }).dblclick();
+  await getButton(page, 'Complete · +15 XP').dblclick();
   await expect(page.getByText('Completed Wed, Jan 13 · +15 XP')).toBeVisible();
   await expect.poll(() => getServerXp(player)).toBe(15);
   expect((await player.pullAll()).drills.find(({ id }) => id === drill.id).completedAt).not.toBeNull();
@@ -51,7 +48,7 @@ for (const [outcome, expectedMessage] of [
     await app.openPath('/paywall', player);
     await expect(page.getByText('Renews automatically at $9.99 a month')).toBeVisible();
     await page.evaluate((value) => globalThis.fakeBilling.setOutcome(value), outcome);
-    await pressButton(page, /^Subscribe/);
+    await clickButton(page, /^Subscribe/);
     await expect(page.getByText(expectedMessage)).toBeVisible();
     expect((await player.pullAll()).profile.isPro).toBe(false);
   });
@@ -64,7 +61,7 @@ test('a drill completed offline syncs on reconnect', async ({ app, page, backend
   await expect(getDrillRow(page, drill)).toBeVisible();
   await context.setOffline(true);
   await getDrillRow(page, drill).click();
-  await pressButton(page, 'Complete · +15 XP');
+  await clickButton(page, 'Complete · +15 XP');
   await expect(page.getByText(/^Completed Wed/)).toBeVisible();
   expect(await getServerXp(player)).toBe(0);
 
@@ -76,7 +73,7 @@ test('building offline shows the banner and keeps the answers', async ({ app, pa
   await app.openPath('/training/setup', await createPlayer(backend, { isPro: true }));
   await page.getByRole('radio', { name: 'Defense' }).click();
   await context.setOffline(true);
-  await pressButton(page, 'Build my week');
+  await clickButton(page, 'Build my week');
   await expect(page.getByText('You’re offline. Connect to build your week.')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Defense' })).toBeChecked();
 });
@@ -86,9 +83,9 @@ test('a game added beside a session prompts a rebuild that clears the conflict',
   const { dayIndex } = plan.sessions.find(({ intensity }) => intensity !== 'light');
   await player.addEvent({ startsAt: `${addLocalDays(plan.weekStart, dayIndex + 1)}T19:00:00-05:00` });
   await app.openPath('/train', player);
-  await pressButton(page, 'Rebuild');
-  await pressButton(page, /build my week/i);
-  await expect(page.getByRole('button', { name: 'Change my plan' })).toBeVisible();
+  await clickButton(page, 'Rebuild');
+  await clickButton(page, /build my week/i);
+  await expect(getButton(page, 'Change my plan')).toBeVisible();
   await expect(page.getByText('is now close to a game')).toBeHidden();
 });
 
@@ -98,8 +95,8 @@ test('Timer: a set keeps its remaining time across a restart of the app', async 
   const startTimeMs = backend.clock.getNow().getTime();
   await app.openPath(`/training/drills/${drill.id}`, player);
   await page.clock.setFixedTime(startTimeMs);
-  await pressButton(page, 'Timer');
-  await pressButton(page, 'Start now');
+  await clickButton(page, 'Timer');
+  await clickButton(page, 'Start now');
   await expect(page.getByRole('timer')).toHaveAccessibleName(/^Work/);
 
   await page.clock.setFixedTime(startTimeMs + 20_000);
@@ -112,18 +109,18 @@ test('a guided session ends in a summary that counts no skipped drill', async ({
   const [firstDrill, ...skippedDrills] = plan.drills.filter((drill) => drill.dayIndex === 2);
   await app.openPath('/train', player);
   await page.clock.setFixedTime(backend.clock.getNow());
-  await pressButton(page, 'Start session');
-  await pressButton(page, 'Start drill');
-  const completeButton = page.getByRole('button', { name: 'Complete · +15 XP' });
+  await clickButton(page, 'Start session');
+  await clickButton(page, 'Start drill');
+  const completeButton = getButton(page, 'Complete · +15 XP');
   while (!(await completeButton.isVisible())) {
     const timerText = await page.getByRole('timer').textContent();
-    await pressButton(page, /^(Start now|Set done|Skip rest)$/);
+    await clickButton(page, /^(Start now|Set done|Skip rest)$/);
     await expect(page.getByRole('timer')).not.toHaveText(timerText);
   }
   await completeButton.click();
   for (const { name } of skippedDrills) {
     await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
-    await pressButton(page, 'Skip this drill');
+    await clickButton(page, 'Skip this drill');
   }
 
   await expect(page.getByRole('group', { name: `Minutes ${firstDrill.minutes}` })).toBeVisible();

@@ -9,6 +9,7 @@ import { logWater } from '@/store/actions/water';
 import { createMemoryBackend } from '../memoryBackend';
 import { launchApp } from '../support/launchApp';
 import { createPhone } from '../support/phone';
+import { pressButton } from './support/controls';
 import { createSignedInPhone, renderApp } from './support/renderApp';
 
 jest.mock('expo-apple-authentication', () => ({ signInAsync: jest.fn() }));
@@ -16,12 +17,6 @@ jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'DE' }]
 
 const TOMORROW = '2027-01-14';
 const FUTURE_DATE_MESSAGE = 'Your birth date can’t be in the future.';
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  // fireEvent returns the handler's promise, which stays pending while a confirmation dialog is open.
-  await act(async () => void fireEvent.press(button));
-}
 
 async function enterText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -101,6 +96,6 @@ test('turning reminders on without permission offers the system settings', async
   phone.services.notifier.requestPermission = async () => false;
   const { openSystemSettings } = renderApp(phone, '/settings');
   fireEvent(await screen.findByLabelText('Fueling reminders'), 'valueChange', true);
-  await pressButton('Open settings');
+  await pressButton('Open Settings');
   await waitFor(() => expect(openSystemSettings).toHaveBeenCalled());
 });

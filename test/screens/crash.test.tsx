@@ -9,6 +9,7 @@ import { ProfileSummaryCard } from '@/components/settings/ProfileSummaryCard';
 
 import { createMemoryBackend } from '../memoryBackend';
 import { createPhone } from '../support/phone';
+import { pressButton } from './support/controls';
 import { createSignedInPhone, renderApp } from './support/renderApp';
 
 jest.mock('@/components/auth/PrivacyButton', () => ({ PrivacyButton: jest.fn() }));
@@ -22,10 +23,6 @@ function throwRenderError() {
   throw new Error('Render failure');
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 beforeEach(() => {
   for (const component of [PrivacyButton, StatusTiles, TierLadder, ProfileSummaryCard]) component.mockReturnValue(null);
   // React logs each error that a boundary catches.
@@ -36,7 +33,7 @@ afterEach(() => {
   console.error.mockRestore();
 });
 
-test('a screen that throws leads back to Home', async () => {
+test('a screen that throws offers navigation to Home', async () => {
   ProfileSummaryCard.mockImplementation(throwRenderError);
   renderApp((await createSignedInPhone()).phone);
   await pressButton('Settings');
@@ -44,21 +41,21 @@ test('a screen that throws leads back to Home', async () => {
   expect(await screen.findByText(HOME_HEADING)).toBeOnTheScreen();
 });
 
-test('a tab that throws leads back to Home', async () => {
+test('a tab that throws offers navigation to Home', async () => {
   TierLadder.mockImplementation(throwRenderError);
   renderApp((await createSignedInPhone()).phone, '/card');
   await pressButton('Back to Home');
   expect(await screen.findByText(HOME_HEADING)).toBeOnTheScreen();
 });
 
-test('a screen that throws when a link opens it leads back to Home', async () => {
+test('a screen that throws when a link opens it offers navigation to Home', async () => {
   ProfileSummaryCard.mockImplementation(throwRenderError);
   renderApp((await createSignedInPhone()).phone, '/settings');
   await pressButton('Back to Home');
   expect(await screen.findByText(HOME_HEADING)).toBeOnTheScreen();
 });
 
-test('a screen that throws while signed out leads back to Welcome', async () => {
+test('a screen that throws while signed out offers navigation to Welcome', async () => {
   PrivacyButton.mockImplementation(throwRenderError);
   renderApp(createPhone(createMemoryBackend()));
   await pressButton('Sign up with email');

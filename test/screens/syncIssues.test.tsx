@@ -33,7 +33,7 @@ test('a confirmed discard empties the list', async () => {
   expect(await screen.findByText('All clear')).toBeOnTheScreen();
 });
 
-test('a first launch without a connection offers another try', async () => {
+test('a first launch without a connection offers a retry', async () => {
   const { phone } = await createSignedInPhone();
   phone.isOnline = false;
   renderApp(phone, '/sync-issues');

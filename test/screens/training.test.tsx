@@ -1,5 +1,5 @@
-import { expect, jest, test } from '@jest/globals';
 import { BODY_REGION_LABELS } from '@hoopfed/core';
+import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { completeDrill } from '@/store/actions/training';
@@ -7,6 +7,7 @@ import { completeDrill } from '@/store/actions/training';
 import { TEST_START_TIME } from '../support/fakes';
 import { launchApp } from '../support/launchApp';
 import { buildPlan, findSwappableDrill, NEXT_MONDAY_NOON } from '../support/training';
+import { pressButton } from './support/controls';
 import { createSignedInPhone, renderApp } from './support/renderApp';
 
 const mockWakeLocks = new Set();
@@ -27,10 +28,6 @@ async function createPhoneWithPlan(planFields) {
   const { backend, player, phone } = await createSignedInPhone({ isPro: true });
   const { body: plan } = await buildPlan(player, planFields);
   return { backend, player, phone, plan };
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('without billing the paywall says so and shows no price', async () => {

@@ -1,12 +1,13 @@
 import { generateEmail, getMailedCode, getWrongCode, PASSWORD } from '../api/accounts/authClient';
-import { clickButton, fillBodyStep, fillTextbox } from '../browser/support/accountForms';
+import { fillBodyStep } from '../browser/support/bodyStep';
+import { clickButton, fillTextbox, getButton } from '../browser/support/controls';
 import { expect, test } from '../browser/support/fixtures';
 import { createPlayer } from '../support/player';
 import { captureScreen } from './captureScreen';
 
 test('welcome and sign-up', async ({ app, backend, page }) => {
   await app.openPath('/');
-  await expect(page.getByRole('button', { name: 'Sign up with email' })).toBeVisible();
+  await expect(getButton(page, 'Sign up with email')).toBeVisible();
   await captureScreen(page, 'welcome');
   await clickButton(page, 'Sign up with email');
   await clickButton(page, 'Send my code');
@@ -64,10 +65,10 @@ test('settings', async ({ app, backend, page }) => {
   await app.openPath('/settings', await createPlayer(backend, { isPro: true, xp: 2340, units: 'imperial' }));
   await expect(page.getByText('Hoopfed Pro', { exact: true })).toBeVisible();
   await captureScreen(page, 'settings');
-  await page.getByRole('button', { name: 'Delete account' }).click();
+  await clickButton(page, /Delete account/);
   await captureScreen(page, 'settings-delete');
   await clickButton(page, 'Keep my account');
-  await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded();
+  await getButton(page, /Delete account/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-scrolled');
 });
 

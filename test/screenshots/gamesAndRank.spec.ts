@@ -2,6 +2,7 @@ import { addLocalDays, TIERS } from '@hoopfed/core';
 
 import { seedLeaderboard } from '../../dev/seed/leaderboard';
 import { fillBoxScore } from '../browser/support/boxScore';
+import { clickButton, getButton } from '../browser/support/controls';
 import { expect, test } from '../browser/support/fixtures';
 import { logGame } from '../support/games';
 import { createPlayer } from '../support/player';
@@ -31,7 +32,7 @@ test('the eight Player Cards', async ({ app, backend, page }) => {
   await expect(page.getByText('20.0 PPG this season')).toBeVisible();
   await captureScreen(page, 'player-card');
 
-  await page.getByRole('button', { name: /See all tiers/ }).click();
+  await clickButton(page, /See all tiers/);
   await captureScreen(page, 'tiers');
   for (const [tier, { name }] of TIERS.entries()) {
     await page.getByRole('radio', { name }).click();
@@ -50,7 +51,7 @@ test('card upgrade', async ({ app, backend, page }) => {
   await expect(page.getByText('You made Apex')).toBeVisible();
   await page.waitForTimeout(UPGRADE_ANIMATION_MS);
   await captureScreen(page, 'card-upgrade');
-  await page.getByRole('button', { name: 'Keep going' }).click();
+  await clickButton(page, 'Keep going');
   await captureScreen(page, 'stat-card-first-game');
 });
 
@@ -59,16 +60,16 @@ test('Stat Card', async ({ app, backend, page }) => {
   await logSeason(player);
   await logGame(player, { playedOn: '2026-03-01' });
   await app.openPath('/stats', player);
-  await expect(page.getByRole('button', { name: 'Share' })).toBeVisible();
+  await expect(getButton(page, 'Share')).toBeVisible();
   await captureScreen(page, 'stat-card');
 
   const downloadEvent = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share' }).click();
+  await clickButton(page, 'Share');
   await (await downloadEvent).saveAs('screenshots/stat-card-export.png');
 
-  await page.getByRole('button', { name: /November 21:/ }).scrollIntoViewIfNeeded();
+  await getButton(page, /November 21:/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'stat-card-games');
-  await page.getByRole('button', { name: 'Pick a season' }).click();
+  await clickButton(page, 'Pick a season');
   await captureScreen(page, 'season-picker');
 });
 
@@ -88,10 +89,10 @@ test('Game Log', async ({ app, backend, page }) => {
 test('empty Stat Card and XP history', async ({ app, backend, page }) => {
   const player = await createPlayer(backend);
   await app.openPath('/card', player);
-  await page.getByRole('button', { name: /^Stat Card/ }).click();
+  await clickButton(page, /^Stat Card/);
   await captureScreen(page, 'stat-card-empty');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: /^XP history/ }).click();
+  await clickButton(page, 'Back');
+  await clickButton(page, /^XP history/);
   await captureScreen(page, 'xp-history-empty');
 
   await player.logMeal();
@@ -112,11 +113,11 @@ test('leaderboard', async ({ app, backend, page }) => {
   const leaderboardUrl = `${backend.url}/leaderboard`;
   await page.route(leaderboardUrl, (route) => (route.request().method() === 'GET' ? route.abort() : route.continue()));
   await page.getByRole('switch').click();
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'leaderboard-offline');
 
   await page.unroute(leaderboardUrl);
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await clickButton(page, 'Try again');
   await expect(page.getByText('Top 100 by XP')).toBeVisible();
   await captureScreen(page, 'leaderboard');
 });

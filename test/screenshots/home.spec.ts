@@ -1,5 +1,6 @@
 import { addLocalDays, getInstant } from '@hoopfed/core';
 
+import { clickButton } from '../browser/support/controls';
 import { expect, test } from '../browser/support/fixtures';
 import { TEST_START_TIME, TEST_TIME_ZONE } from '../support/fakes';
 import { createPlayer } from '../support/player';
@@ -54,17 +55,17 @@ test('Home of a new free player', async ({ app, backend, page, context }) => {
   await expect(page.getByText('Snap your first plate')).toBeVisible();
   await captureScreen(page, 'home-new-player');
 
-  await page.getByRole('button', { name: 'Other water amount' }).click();
+  await clickButton(page, 'Other water amount');
   await page.getByRole('textbox').fill('500');
-  await page.getByRole('button', { name: 'Add water' }).click();
+  await clickButton(page, 'Add water');
   await captureScreen(page, 'home-water-amount');
 
   await player.scanMeal();
   await page.getByRole('textbox').fill('32');
-  await page.getByRole('button', { name: 'Add water' }).click();
+  await clickButton(page, 'Add water');
   await expect(page.getByText('190 to Prospect')).toBeVisible();
   await context.setOffline(true);
-  await page.getByRole('button', { name: '+250 ml' }).click();
+  await clickButton(page, /\+250 ml/);
   await expect(page.getByText('You’re offline.')).toBeVisible();
   await captureScreen(page, 'home-offline');
 });

@@ -1,12 +1,9 @@
+import { clickButton, getButton } from '../browser/support/controls';
 import { expect, test } from '../browser/support/fixtures';
 import { TEST_START_TIME } from '../support/fakes';
 import { createPlayerWithMealPlan, postMealPlan } from '../support/mealPlans';
 import { createPlayer } from '../support/player';
 import { captureScreen } from './captureScreen';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
 
 /** Builds the plan on the Sunday before the test week, so that it covers seven days. */
 async function postFullWeekPlan(backend, player, fields = {}) {
@@ -26,7 +23,7 @@ test('the meal plan setup', async ({ app, backend, page, context }) => {
   await expect(getButton(page, 'Plan my meals')).toBeVisible();
   await captureScreen(page, 'fuel-empty');
 
-  await getButton(page, 'Plan my meals').click();
+  await clickButton(page, 'Plan my meals');
   await page.getByRole('checkbox', { name: 'Aldi' }).click();
   await captureScreen(page, 'fuel-setup');
 
@@ -46,15 +43,15 @@ test('a planned week', async ({ app, backend, page }) => {
   await expect(page.getByText('Up next')).toBeVisible();
   await captureScreen(page, 'fuel-week');
 
-  await getButton(page, /^Friday,/).click();
+  await clickButton(page, /^Friday,/);
   await captureScreen(page, 'fuel-day');
 
-  await getButton(page, /^Swap dinner/).click();
+  await clickButton(page, /^Swap dinner/);
   await expect(getButton(page, /g carbs/).first()).toBeVisible();
   await captureScreen(page, 'fuel-swap');
 
-  await getButton(page, 'Close').click();
-  await getButton(page, /Dinner ·/).click();
+  await clickButton(page, 'Close');
+  await clickButton(page, /Dinner ·/);
   await captureScreen(page, 'fuel-recipe');
 });
 
@@ -62,15 +59,15 @@ test('the Shopping List and the Prep Guide', async ({ app, backend, page }) => {
   const player = await createPlayer(backend, { isPro: true, units: 'imperial' });
   await postFullWeekPlan(backend, player);
   await app.openPath('/fuel', player);
-  await getButton(page, /^Shopping list/).click();
+  await clickButton(page, /^Shopping list/);
   for (const index of [0, 1, 3]) await page.getByRole('checkbox').nth(index).click();
   await captureScreen(page, 'fuel-shopping');
 
   await page.getByText('All prices are estimates.').scrollIntoViewIfNeeded();
   await captureScreen(page, 'fuel-shopping-pantry');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, /^Prep guide/).click();
+  await clickButton(page, 'Back');
+  await clickButton(page, /^Prep guide/);
   await captureScreen(page, 'fuel-prep');
 });
 
@@ -81,11 +78,11 @@ test('a week that is over budget after the needs changed', async ({ app, backend
   await expect(page.getByText('Your dietary needs changed.')).toBeVisible();
   await captureScreen(page, 'fuel-week-flagged');
 
-  await getButton(page, /^Thursday,/).click();
+  await clickButton(page, /^Thursday,/);
   await captureScreen(page, 'fuel-day-flagged');
 
   await context.setOffline(true);
-  await getButton(page, /^Swap dinner/).click();
+  await clickButton(page, /^Swap dinner/);
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'fuel-swap-offline');
 });

@@ -1,14 +1,15 @@
 import { UNREADABLE_PLATE_MESSAGE } from '@hoopfed/core';
 
+import { clickButton, getButton } from '../browser/support/controls';
 import { expect } from '../browser/support/fixtures';
-import { getButton, takePhoto, test } from '../browser/support/scan';
+import { takePhoto, test } from '../browser/support/scan';
 import { createPlayer } from '../support/player';
 import { captureScreen } from './captureScreen';
 
 async function captureSheet(page, buttonName, screenshotName) {
-  await getButton(page, buttonName).click();
+  await clickButton(page, buttonName);
   await captureScreen(page, screenshotName);
-  await getButton(page, 'Close').click();
+  await clickButton(page, 'Close');
 }
 
 test('camera and reveal', async ({ app, page, backend }) => {
@@ -37,7 +38,7 @@ test('meal result and its corrections', async ({ app, page, backend }) => {
   await captureSheet(page, 'Why this score', 'meal-explanation');
   await captureSheet(page, 'White rice on the photo', 'meal-item');
   await captureSheet(page, 'That’s not it', 'meal-replace');
-  await getButton(page, 'Add butter').click();
+  await clickButton(page, 'Add butter');
   await captureSheet(page, /^Time eaten/, 'meal-time');
   await getButton(page, /^Time eaten/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'meal-corrections');
@@ -56,10 +57,10 @@ test('pending and refused scans, and the limit', async ({ app, page, backend, co
   await context.setOffline(false);
   await expect(getButton(page, 'Upgrade')).toBeVisible();
   await captureScreen(page, 'meal-refused');
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
   await getButton(page, 'Type in a meal').scrollIntoViewIfNeeded();
   await captureScreen(page, 'meal-rows');
-  await getButton(page, 'Scan').click();
+  await clickButton(page, 'Scan');
   await captureScreen(page, 'scan-limit');
 });
 
@@ -80,14 +81,14 @@ test('denied camera and a typed meal', async ({ app, page, backend, context }) =
   await app.openPath('/scan', player);
   await expect(getButton(page, 'Open Settings')).toBeVisible();
   await captureScreen(page, 'scan-denied');
-  await getButton(page, 'Type it in').click();
+  await clickButton(page, 'Type it in');
   await captureScreen(page, 'meal-new');
   await page.getByLabel('Search foods').fill('xqzzy');
   await expect(page.getByText('No match for that')).toBeVisible();
   await captureScreen(page, 'meal-search-empty');
   await page.getByLabel('Search foods').fill('eggs');
   await captureScreen(page, 'meal-search');
-  await getButton(page, /^Scrambled eggs,/).click();
-  await getButton(page, /^Oatmeal,/).click();
+  await clickButton(page, /^Scrambled eggs,/);
+  await clickButton(page, /^Oatmeal,/);
   await captureScreen(page, 'meal-draft');
 });

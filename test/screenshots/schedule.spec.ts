@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { clickButton, getButton } from '../browser/support/controls';
 import { expect, test } from '../browser/support/fixtures';
 import { createPlayer } from '../support/player';
 import { captureScreen } from './captureScreen';
@@ -8,21 +9,21 @@ const BOX_SCORE = { minutes: 28, pts: 22, reb: 5, ast: 7, fgm: 8, fga: 15, tpm: 
 
 test('an empty Schedule and its forms', async ({ app, backend, page }) => {
   await app.openPath('/schedule', await createPlayer(backend));
-  await expect(page.getByRole('button', { name: 'Add my practices' })).toBeVisible();
+  await expect(getButton(page, 'Add my practices')).toBeVisible();
   await captureScreen(page, 'schedule-empty');
 
-  await page.getByRole('button', { name: 'Add my practices' }).click();
+  await clickButton(page, 'Add my practices');
   await captureScreen(page, 'event-new');
 
   await page.getByLabel('Until').fill('2027-01-01');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
   await captureScreen(page, 'event-error');
 
   await page.getByLabel('Until').fill('2027-03-01');
-  await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('button', { name: 'Practice, Friday' }).click();
+  await clickButton(page, 'Save');
+  await clickButton(page, /Practice, Friday/);
   await expect(page.getByRole('status')).toBeHidden();
-  await page.getByRole('button', { name: 'Delete practice' }).click();
+  await clickButton(page, 'Delete practice');
   await captureScreen(page, 'event-delete-series');
 });
 

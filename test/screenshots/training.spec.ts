@@ -1,3 +1,4 @@
+import { clickButton, getButton } from '../browser/support/controls';
 import { expect, test } from '../browser/support/fixtures';
 import { TEST_START_TIME } from '../support/fakes';
 import { createPlayer } from '../support/player';
@@ -21,54 +22,50 @@ async function createStartedWeek(backend) {
   return player;
 }
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
-
 test('the preview, the paywall and the setup', async ({ app, page, backend, context }) => {
   await app.openPath('/train', await createPlayer(backend));
   await expect(page.getByText('Sample week')).toBeVisible();
   await captureScreen(page, 'train-preview');
-  await pressButton(page, 'See Pro plans');
+  await clickButton(page, 'See Pro plans');
   await captureScreen(page, 'paywall');
   await page.evaluate(() => globalThis.fakeBilling.setOutcome('failed'));
-  await pressButton(page, /^Subscribe/);
+  await clickButton(page, /^Subscribe/);
   await captureScreen(page, 'paywall-failed');
   await page.evaluate(() => globalThis.fakeBilling.setOutcome('purchased'));
-  await pressButton(page, /^Subscribe/);
+  await clickButton(page, /^Subscribe/);
   await expect(page.getByText('Let’s plan your week')).toBeVisible();
   await captureScreen(page, 'train-empty');
-  await pressButton(page, 'Set up my week');
+  await clickButton(page, 'Set up my week');
   await captureScreen(page, 'train-setup');
   await context.setOffline(true);
-  await pressButton(page, 'Build my week');
+  await clickButton(page, 'Build my week');
   await captureScreen(page, 'train-setup-offline');
   await context.setOffline(false);
   const pendingRoutes = [];
   await page.route('**/plans/train', (route) => pendingRoutes.push(route));
   await page.getByRole('radio', { name: '6', exact: true }).click();
-  await pressButton(page, 'Build my week');
+  await clickButton(page, 'Build my week');
   await captureScreen(page, 'train-building');
   await pendingRoutes[0].continue();
-  await expect(page.getByRole('button', { name: 'Plan next week' })).toBeVisible();
+  await expect(getButton(page, 'Plan next week')).toBeVisible();
   await captureScreen(page, 'train-short-week');
 });
 
 test('the week', async ({ app, page, backend }) => {
   const player = await createStartedWeek(backend);
   await app.openPath('/train', player);
-  await expect(page.getByRole('button', { name: 'Continue session' })).toBeVisible();
+  await expect(getButton(page, 'Continue session')).toBeVisible();
   await captureScreen(page, 'train');
-  await pressButton(page, 'Move this session');
+  await clickButton(page, 'Move this session');
   await captureScreen(page, 'train-move');
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await clickButton(page, 'Close');
   await page.getByRole('radio', { name: /^Friday/ }).click();
   await captureScreen(page, 'train-game-day');
 
   await backend.setProfileFields(player.profile.id, { proUntil: NEXT_MONDAY_NOON });
   await app.setTime(NEXT_MONDAY_NOON);
   await page.reload();
-  await pressButton(page, 'Previous week');
+  await clickButton(page, 'Previous week');
   await expect(page.getByText('Your Pro has ended')).toBeVisible();
   await captureScreen(page, 'train-lapsed');
 });
@@ -79,10 +76,10 @@ test('a drill', async ({ app, page, backend }) => {
   await app.openPath(`/training/drills/${drill.id}`, player);
   await expect(page.getByRole('img', { name: /^Body map/ })).toBeVisible();
   await captureScreen(page, 'drill');
-  await pressButton(page, 'Show female figure');
+  await clickButton(page, 'Show female figure');
   await page.getByText(drill.mistake).scrollIntoViewIfNeeded();
   await captureScreen(page, 'drill-coaching');
-  await pressButton(page, 'Swap this drill');
+  await clickButton(page, 'Swap this drill');
   await captureScreen(page, 'drill-swap');
 });
 
@@ -96,10 +93,10 @@ test('a guided session', async ({ app, page, backend }) => {
   await app.openPath(`/training/sessions/${drill.localDate}`, player);
   await expect(page.getByRole('heading', { name: drill.name })).toBeVisible();
   await captureScreen(page, 'session-drill');
-  await pressButton(page, 'Start drill');
+  await clickButton(page, 'Start drill');
   await captureScreen(page, 'session-work');
-  await pressButton(page, 'Set done');
+  await clickButton(page, 'Set done');
   await captureScreen(page, 'session-rest');
-  await pressButton(page, 'Skip this drill');
+  await clickButton(page, 'Skip this drill');
   await captureScreen(page, 'session-summary');
 });

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { getPlatePhoto } from '../../support/player';
+import { clickButton } from './controls';
 import { test as baseTest } from './fixtures';
 
 /** Runs in a Chromium whose camera is permitted and shows the drawn plate. */
@@ -23,20 +24,16 @@ export const test = baseTest.extend({
   ],
 });
 
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export async function takePhoto(page) {
   // On the web, expo-camera reports readiness before the first video frame.
   await page.waitForFunction(() => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA);
-  await getButton(page, 'Take photo').click();
+  await clickButton(page, 'Take photo');
 }
 
 /** `photo` is a file path or the bytes of a JPEG. */
 export async function pickPhoto(page, photo) {
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, /gallery/i).click();
+  await clickButton(page, /gallery/i);
   const file = Buffer.isBuffer(photo) ? { name: 'meal.jpg', mimeType: 'image/jpeg', buffer: photo } : photo;
   await (await fileChooser).setFiles(file);
 }

@@ -1,5 +1,4 @@
-export const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-export const fillTextbox = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
+import { fillTextbox } from './controls';
 
 export async function fillBodyStep(page) {
   await page.getByLabel('Birth date').fill('2005-04-12');

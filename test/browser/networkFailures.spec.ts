@@ -1,15 +1,15 @@
 import { generateEmail, getMailedCode, PASSWORD } from '../api/accounts/authClient';
 import { createPlayer } from '../support/player';
-import { clickButton, fillTextbox } from './support/accountForms';
+import { clickButton, fillTextbox, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
-async function dropReply(route) {
+async function dropResponse(route) {
   await route.fetch();
   await route.abort();
 }
 
-test('sign-up continues after the reply to a correct code is lost', async ({ app, backend, page }) => {
-  await page.route(`${backend.url}/auth/verify`, dropReply, { times: 1 });
+test('sign-up continues after the response to a correct code is lost', async ({ app, backend, page }) => {
+  await page.route(`${backend.url}/auth/verify`, dropResponse, { times: 1 });
   await app.openPath('/sign-up');
   await fillTextbox(page, 'Email', generateEmail());
   await fillTextbox(page, 'Password', PASSWORD);
@@ -30,5 +30,5 @@ test('Pro starts without a tap after the purchase request is dropped', async ({ 
   await expect(page.getByText('The store has your purchase.')).toBeVisible();
 
   await page.unroute(`${backend.url}/purchases`);
-  await expect(page.getByRole('button', { name: 'Set up my week' })).toBeVisible();
+  await expect(getButton(page, 'Set up my week')).toBeVisible();
 });
