@@ -51,7 +51,7 @@ test('subscribing resends a write that was rejected without Pro', async () => {
   await store.sync();
 
   renderApp(phone, '/paywall');
-  await pressButton('Subscribe · $9.99 a month');
+  fireEvent.press(await screen.findByRole('button', { name: 'Subscribe · $9.99 a month' }));
   await waitFor(async () => expect((await player.pullAll()).profile.xp).toBe(15));
 });
 

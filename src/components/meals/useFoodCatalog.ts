@@ -9,7 +9,7 @@ import type { PlayerStore } from '@/store/playerStore';
 const STORAGE_KEY = 'foodCatalog';
 const ONCE_PER_LAUNCH = { staleTime: Infinity, gcTime: Infinity, structuralSharing: false };
 
-export interface FoodCatalog {
+interface FoodCatalog {
   findFood(id: string): Food | undefined;
   /** Omits the ids that the catalog does not contain. */
   listFoods(ids: readonly string[]): Food[];

@@ -12,7 +12,7 @@ import { useProfile, useRecords } from '@/store/hooks';
 import { createStyleHook, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
 /** Returns the time in the event's own zone, followed by the time in `deviceTimeZone` if that differs. */
-export function formatEventTime({ startsAt, timeZone }: ScheduleEvent, deviceTimeZone: string): string {
+function formatEventTime({ startsAt, timeZone }: ScheduleEvent, deviceTimeZone: string): string {
   const eventTime = formatTime(startsAt, timeZone);
   const deviceTime = formatTime(startsAt, deviceTimeZone);
   return eventTime === deviceTime ? eventTime : `${eventTime} (${deviceTime} here)`;

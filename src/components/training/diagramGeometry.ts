@@ -14,7 +14,7 @@ const ARROW_HALF_WIDTH = 0.85;
 /** Keeps an arrow's tip clear of the marker at the end of its path. */
 const END_GAP = 0.9;
 
-export interface MovementShape {
+interface MovementShape {
   /** SVG `points` attributes. */
   linePoints: string;
   arrowPoints: string;

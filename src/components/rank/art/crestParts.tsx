@@ -7,7 +7,7 @@ import { buildStarBevelPath, buildStarPath, SPARKLE_PATH, STAR_PATH } from './ge
 // Every part is drawn around the origin of a 120 × 120 view box.
 
 /** `metal` and `enamel` reference gradients. `accent` and `outline` are colors. */
-export interface CrestPaint {
+interface CrestPaint {
   metal: string;
   enamel: string;
   accent: string;
