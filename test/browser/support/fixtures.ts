@@ -10,6 +10,7 @@ const EXPECTED_CONSOLE_PATTERN = /^Failed to load resource|^Tmpfile is not imple
 export const test = baseTest.extend({
   /** The real server on a temporary database, shared by the tests of one worker. */
   backend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
     async ({}, provide) => {
       const backend = await startRealBackend();
       const server = await startDevServer(backend.dependencies, { host: '127.0.0.1', port: 0 });
