@@ -1,4 +1,4 @@
-import { groupBy, orderBy, sumBy } from 'es-toolkit';
+import { difference, sumBy } from 'es-toolkit';
 
 import CLASS_NAMES from '../../data/reader/classNames.json';
 
@@ -26,29 +26,31 @@ const FAMILIES = [
   ['vanilla-cake', 'chocolate-cake'],
 ];
 
-const FAMILY_BY_CLASS = new Map(FAMILIES.flatMap((members) => members.map((className) => [className, members[0]])));
+/** Every class outside `FAMILIES`, except the background, forms a family of its own. */
+const CLASS_INDICES_BY_FAMILY = [
+  ...FAMILIES,
+  ...difference(CLASS_NAMES.slice(1), FAMILIES.flat()).map((className) => [className]),
+].map((family) => family.map((className) => CLASS_NAMES.indexOf(className)));
 
 export interface Candidate {
-  /** The most probable class of the family. */
+  /** The most probable class of a family. */
   className: string;
-  /** The family's first class. A class outside `FAMILIES` is its own family. */
-  family: string;
-  /** Summed over the family. */
+  /** The probability of the whole family, given that the cells show food. */
   probability: number;
 }
 
-/** Converts class probabilities, with the background at index 0, to one candidate per family, most probable first. */
-export function rankCandidates(probabilities: readonly number[]): Candidate[] {
-  const foodFraction = 1 - probabilities[0];
-  const classes = CLASS_NAMES.map((className, index) => ({
-    className,
-    family: FAMILY_BY_CLASS.get(className) ?? className,
-    probability: probabilities[index] / foodFraction,
-  })).slice(1);
-  const families = Object.values(groupBy(orderBy(classes, ['probability'], ['desc']), ({ family }) => family));
-  const candidates = families.map((members) => ({
-    ...members[0],
-    probability: sumBy(members, ({ probability }) => probability),
-  }));
-  return orderBy(candidates, ['probability'], ['desc']);
+export function sumFamilyProbabilities(classProbabilities: readonly number[]): number[] {
+  return CLASS_INDICES_BY_FAMILY.map((classIndices) => sumBy(classIndices, (index) => classProbabilities[index]));
+}
+
+/** Returns one candidate per family, most probable first. */
+export function rankCandidates(classProbabilities: readonly number[]): Candidate[] {
+  const foodProbability = 1 - classProbabilities[0];
+  const candidates = sumFamilyProbabilities(classProbabilities).map((probability, familyIndex) => {
+    const [classIndex] = CLASS_INDICES_BY_FAMILY[familyIndex].toSorted(
+      (first, second) => classProbabilities[second] - classProbabilities[first],
+    );
+    return { className: CLASS_NAMES[classIndex], probability: probability / foodProbability };
+  });
+  return candidates.sort((first, second) => second.probability - first.probability);
 }

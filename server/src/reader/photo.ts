@@ -8,7 +8,7 @@ const PHOTO_FORMATS: readonly string[] = ['jpeg', 'png', 'webp'];
 const MAX_MEGABYTES = LIMITS.photoBytes / 1024 ** 2;
 const MAX_MEGAPIXELS = LIMITS.photoPixelCount / 1_000_000;
 
-export interface NormalizedPhoto {
+interface NormalizedPhoto {
   photo: Buffer;
   thumbnail: Buffer;
 }

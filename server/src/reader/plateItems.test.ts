@@ -71,6 +71,18 @@ describe('buildPlateItems', () => {
     expect(largeItem.grams).toBeGreaterThan(2 * smallItem.grams);
   });
 
+  it('adds the grams of an omitted region to the listed items', () => {
+    const steakCells = createCells({ steak: 1 }, { cellCount: 80 });
+    const [item] = buildItems(steakCells, createCells({ peas: 1 }, { cellCount: 1, grams: 50 }));
+    expect(item.grams).toBeGreaterThan(buildItems(steakCells)[0].grams);
+  });
+
+  it('lowers the grams of an energy-dense food that may be a lighter one', () => {
+    const [certainItem] = buildItems(createCells({ 'chocolate-cake': 1 }));
+    const [uncertainItem] = buildItems(createCells({ 'chocolate-cake': 0.6, 'black-beans': 0.4 }));
+    expect(uncertainItem.grams).toBeLessThan(certainItem.grams);
+  });
+
   it('caps grams at three usual portions', () => {
     const [item] = buildItems(createCells({ steak: 1 }, { grams: 9000 }));
     expect(item.grams).toBe(3 * foods.findFood('steak').usualGrams);

@@ -8,19 +8,36 @@ import { findRegions, type Region } from './regions';
 import { SIMILAR_FOOD_IDS } from './similarFoods';
 
 export const MAX_ITEM_COUNT = 6;
-const MIN_FOOD_PROBABILITY = 0.5;
-/** Every region after the largest needs this share of the food area and this probability. */
-const MIN_SIDE_ITEM = { areaShare: 0.04, probability: 0.3 };
+const MIN_FOOD_PROBABILITY = 0.6;
+// Every region after the largest needs this share of the food area and this probability.
+const MIN_SIDE_AREA_SHARE = 0.06;
+const MIN_SIDE_PROBABILITY = 0.25;
 const MIN_CERTAIN_PROBABILITY = 0.6;
 /** The score of a candidate's nth similar food is the candidate's probability times this factor to the nth power. */
-const SIMILAR_FOOD_DECAY = 0.35;
+const SIMILAR_FOOD_DECAY = 0.2;
+/** Cancels the median kcal underestimate on the finished plates of the Nutrition5k validation split. */
+const GRAMS_CALIBRATION = 1.2;
 /** The weight of the usual portion in its geometric mean with the model's grams. */
 const USUAL_PORTION_WEIGHT = 0.1;
 const MAX_USUAL_PORTION_MULTIPLE = 3;
+const MAX_ENERGY_CORRECTION = 1.5;
 const GRAMS_STEP = 5;
 
-function estimateGrams(region: Region, food: Food): number {
-  const modelGrams = sumBy(region.cells, (cell) => cell.grams);
+function getClassFood(className: string, foods: FoodTable): Food {
+  const food = foods.findFood(className);
+  invariant(food, `Model class ${className} is not in the food table`);
+  return food;
+}
+
+/** The factor on grams that moves the item's kcal toward its expected value over all candidates. */
+function computeEnergyCorrection(candidates: readonly Candidate[], foods: FoodTable): number {
+  const getKcalPer100g = ({ className }: Candidate): number => getClassFood(className, foods).per100g.kcal;
+  const weightedKcal = sumBy(candidates, (candidate) => candidate.probability * getKcalPer100g(candidate));
+  const expectedKcal = weightedKcal / sumBy(candidates, (candidate) => candidate.probability);
+  return clamp(expectedKcal / getKcalPer100g(candidates[0]), 1 / MAX_ENERGY_CORRECTION, MAX_ENERGY_CORRECTION);
+}
+
+function blendWithUsualPortion(modelGrams: number, food: Food): number {
   const blendedGrams = modelGrams ** (1 - USUAL_PORTION_WEIGHT) * food.usualGrams ** USUAL_PORTION_WEIGHT;
   const grams = clamp(blendedGrams, GRAMS_STEP, MAX_USUAL_PORTION_MULTIPLE * food.usualGrams);
   return Math.round(grams / GRAMS_STEP) * GRAMS_STEP;
@@ -28,14 +45,12 @@ function estimateGrams(region: Region, food: Food): number {
 
 /** Ranks the model's other candidates together with the similar foods of every candidate. */
 function rankAlternatives(candidates: readonly Candidate[]): string[] {
-  const scoredFoods = candidates
-    .filter(({ className }) => className !== GARNISH_CLASS)
-    .flatMap(({ className, probability }) =>
-      [className, ...SIMILAR_FOOD_IDS[className]].map((foodId, index) => ({
-        foodId,
-        score: probability * SIMILAR_FOOD_DECAY ** index,
-      })),
-    );
+  const scoredFoods = candidates.slice(0, 1 + MAX_ALTERNATIVE_COUNT).flatMap(({ className, probability }) =>
+    [className, ...SIMILAR_FOOD_IDS[className]].map((foodId, index) => ({
+      foodId,
+      score: probability * SIMILAR_FOOD_DECAY ** index,
+    })),
+  );
   const rankedFoodIds = uniq(orderBy(scoredFoods, ['score'], ['desc']).map(({ foodId }) => foodId));
   return rankedFoodIds.slice(1, 1 + MAX_ALTERNATIVE_COUNT);
 }
@@ -47,16 +62,22 @@ function findLabelPosition(cells: readonly CellPrediction[]): MealItemInput['lab
   return { x, y };
 }
 
-function buildItem(region: Region, foods: FoodTable): MealItemInput {
-  const [{ className, probability }] = region.candidates;
-  const food = foods.findFood(className);
-  invariant(food, `Model class ${className} is not in the food table`);
+function sumGrams(regions: readonly Region[]): number {
+  return sumBy(
+    regions.flatMap((region) => region.cells),
+    (cell) => cell.grams,
+  );
+}
+
+function buildItem(region: Region, modelGrams: number, foods: FoodTable): MealItemInput {
+  const candidates = region.candidates.filter(({ className }) => className !== GARNISH_CLASS);
+  const food = getClassFood(candidates[0].className, foods);
   return {
     foodId: food.id,
-    grams: estimateGrams(region, food),
-    alternativeFoodIds: rankAlternatives(region.candidates),
+    grams: blendWithUsualPortion(modelGrams * computeEnergyCorrection(candidates, foods), food),
+    alternativeFoodIds: rankAlternatives(candidates),
     labelPosition: findLabelPosition(region.cells),
-    isUncertain: probability < MIN_CERTAIN_PROBABILITY,
+    isUncertain: candidates[0].probability < MIN_CERTAIN_PROBABILITY,
   };
 }
 
@@ -64,11 +85,11 @@ function buildItem(region: Region, foods: FoodTable): MealItemInput {
 export function buildPlateItems({ foodProbability, cells }: PlatePrediction, foods: FoodTable): MealItemInput[] {
   if (foodProbability < MIN_FOOD_PROBABILITY) return [];
   const regions = findRegions(cells).filter((region) => region.candidates[0].className !== GARNISH_CLASS);
-  const minSideArea = MIN_SIDE_ITEM.areaShare * sumBy(regions, (region) => region.area);
+  const minSideArea = MIN_SIDE_AREA_SHARE * sumBy(regions, (region) => region.area);
   const isSideItem = ({ area, candidates }: Region): boolean =>
-    area >= minSideArea && candidates[0].probability >= MIN_SIDE_ITEM.probability;
-  return regions
-    .filter((region, index) => index === 0 || isSideItem(region))
-    .slice(0, MAX_ITEM_COUNT)
-    .map((region) => buildItem(region, foods));
+    area >= minSideArea && candidates[0].probability >= MIN_SIDE_PROBABILITY;
+  const listedRegions = regions.filter((region, index) => index === 0 || isSideItem(region)).slice(0, MAX_ITEM_COUNT);
+  // The listed items share the grams of the omitted regions, so that the plate's total is kept.
+  const gramsFactor = (GRAMS_CALIBRATION * sumGrams(regions)) / sumGrams(listedRegions);
+  return listedRegions.map((region) => buildItem(region, gramsFactor * sumGrams([region]), foods));
 }

@@ -1,10 +1,10 @@
-import { groupBy, maxBy, orderBy, sumBy } from 'es-toolkit';
+import { groupBy, maxBy, meanBy, orderBy, sumBy } from 'es-toolkit';
 
-import { type Candidate, rankCandidates } from './foodClasses';
+import { type Candidate, rankCandidates, sumFamilyProbabilities } from './foodClasses';
 import type { CellPrediction } from './plateModel';
 
 const MIN_CELL_FOOD_FRACTION = 0.15;
-const MIN_MERGE_SIMILARITY = 0.75;
+const MIN_MERGE_SIMILARITY = 0.8;
 
 /** The cells that show one food. */
 export interface Region {
@@ -14,41 +14,58 @@ export interface Region {
   candidates: Candidate[];
 }
 
-export function getFoodFraction(cell: CellPrediction): number {
+interface Cluster {
+  cells: CellPrediction[];
+  classProbabilities: number[];
+  familyProbabilities: number[];
+}
+
+function getFoodFraction(cell: CellPrediction): number {
   return 1 - cell.probabilities[0];
 }
 
-function createRegion(cells: CellPrediction[]): Region {
-  const meanProbabilities = cells[0].probabilities.map(
-    (_, classIndex) => sumBy(cells, (cell) => cell.probabilities[classIndex]) / cells.length,
-  );
-  return { cells, area: sumBy(cells, getFoodFraction), candidates: rankCandidates(meanProbabilities) };
+function findMaxIndex(values: readonly number[]): number {
+  return values.indexOf(Math.max(...values));
 }
 
-/** The Bhattacharyya coefficient of two regions' family probabilities, or 1 when their best family is the same. */
-function computeSimilarity(first: Region, second: Region): number {
-  if (first.candidates[0].family === second.candidates[0].family) return 1;
-  const secondProbabilities = new Map(second.candidates.map(({ family, probability }) => [family, probability]));
-  return sumBy(first.candidates, ({ family, probability }) =>
-    Math.sqrt(probability * (secondProbabilities.get(family) ?? 0)),
+function createCluster(cells: CellPrediction[]): Cluster {
+  const classProbabilities = cells[0].probabilities.map((_, index) =>
+    meanBy(cells, (cell) => cell.probabilities[index]),
   );
+  return { cells, classProbabilities, familyProbabilities: sumFamilyProbabilities(classProbabilities) };
+}
+
+/** Returns 1 when both vectors favor the same family, and otherwise their cosine similarity. */
+function computeSimilarity(first: readonly number[], second: readonly number[]): number {
+  if (findMaxIndex(first) === findMaxIndex(second)) return 1;
+  const dotProduct = sumBy(first, (probability, index) => probability * second[index]);
+  return dotProduct / (Math.hypot(...first) * Math.hypot(...second));
 }
 
 /** Agglomerative clustering, so that one piece of meat is not listed as both chicken and pork. */
-function mergeSimilarRegions(regions: Region[]): Region[] {
-  const pairs = regions.flatMap((first, index) =>
-    regions.slice(index + 1).map((second) => ({ first, second, similarity: computeSimilarity(first, second) })),
+function mergeSimilarClusters(clusters: Cluster[]): Cluster[] {
+  const pairs = clusters.flatMap((first, index) =>
+    clusters.slice(index + 1).map((second) => ({
+      first,
+      second,
+      similarity: computeSimilarity(first.familyProbabilities, second.familyProbabilities),
+    })),
   );
   const closestPair = maxBy(pairs, (pair) => pair.similarity);
-  if (!closestPair || closestPair.similarity < MIN_MERGE_SIMILARITY) return regions;
+  if (!closestPair || closestPair.similarity < MIN_MERGE_SIMILARITY) return clusters;
   const { first, second } = closestPair;
-  const otherRegions = regions.filter((region) => region !== first && region !== second);
-  return mergeSimilarRegions([...otherRegions, createRegion([...first.cells, ...second.cells])]);
+  const otherClusters = clusters.filter((cluster) => cluster !== first && cluster !== second);
+  return mergeSimilarClusters([...otherClusters, createCluster([...first.cells, ...second.cells])]);
 }
 
 /** Groups the food cells into regions, largest first. */
 export function findRegions(cells: readonly CellPrediction[]): Region[] {
   const foodCells = cells.filter((cell) => getFoodFraction(cell) >= MIN_CELL_FOOD_FRACTION);
-  const cellsByFamily = groupBy(foodCells, (cell) => rankCandidates(cell.probabilities)[0].family);
-  return orderBy(mergeSimilarRegions(Object.values(cellsByFamily).map(createRegion)), ['area'], ['desc']);
+  const cellsByFamily = groupBy(foodCells, (cell) => findMaxIndex(sumFamilyProbabilities(cell.probabilities)));
+  const regions = mergeSimilarClusters(Object.values(cellsByFamily).map(createCluster)).map((cluster) => ({
+    cells: cluster.cells,
+    area: sumBy(cluster.cells, getFoodFraction),
+    candidates: rankCandidates(cluster.classProbabilities),
+  }));
+  return orderBy(regions, ['area'], ['desc']);
 }

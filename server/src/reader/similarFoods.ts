@@ -97,7 +97,7 @@ export const SIMILAR_FOOD_IDS: Record<string, readonly string[]> = {
   omelet: ['cheese-omelet', 'veggie-omelet', 'scrambled-eggs'],
   onion: ['grilled-onions', 'radishes'],
   orange: ['mandarin', 'grapefruit'],
-  'orange-juice': ['apple-juice', 'sports-drink', 'lemonade'],
+  'orange-juice': ['water', 'sports-drink', 'apple-juice'],
   pancakes: ['blueberry-pancakes', 'protein-pancakes', 'crepes'],
   pasta: ['macaroni-and-cheese', 'pasta-with-tomato-sauce', 'chicken-alfredo'],
   'pasta-with-tomato-sauce': ['spaghetti-with-meat-sauce', 'spaghetti-and-meatballs', 'baked-ziti'],
