@@ -129,6 +129,7 @@ export const MY_FOOD_REPO_LABELS: LabelMapping = [
   [['mashed potatoes, prepared, with full fat milk, with butter'], ['mashed-potatoes']],
   [['potatoes au gratin, dauphinois, prepared'], ['scalloped-potatoes']],
   [['potato-gnocchi'], ['gnocchi']],
+  [['lasagne, meat, prepared'], ['lasagna']],
   [['pickle'], ['pickles']],
   [['sweet pepper'], ['bell-pepper']],
   [['red radish'], ['radishes']],
