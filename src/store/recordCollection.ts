@@ -1,49 +1,70 @@
 import { getRecordDate, type LocalDate, type RecordKind, type RecordOf } from '@hoopfed/core';
 
-type RecordsById<Kind extends RecordKind> = Map<string, RecordOf<Kind>>;
-
 /** Returns `YYYY-MM`. */
 export function getMonth(date: LocalDate): string {
   return date.slice(0, 7);
 }
 
-/** The records of one kind, indexed by id and by month so that reading a date range does not scan the history. */
+/** Spreads UUIDs over 256 buckets. */
+function getIdSuffix(id: string): string {
+  return id.slice(-2);
+}
+
+/** Values by bucket key and id. A copy shares each bucket with its source until its first write to that bucket. */
+class BucketIndex<Value> {
+  readonly buckets: Map<string, Map<string, Value>>;
+  private readonly copiedKeys = new Set<string>();
+
+  constructor(source?: BucketIndex<Value>) {
+    this.buckets = new Map(source?.buckets);
+  }
+
+  getWritableBucket(key: string): Map<string, Value> {
+    const bucket = this.buckets.get(key);
+    if (bucket && this.copiedKeys.has(key)) return bucket;
+    const copy = new Map(bucket);
+    this.buckets.set(key, copy);
+    this.copiedKeys.add(key);
+    return copy;
+  }
+}
+
+/** The records of one kind, indexed so that neither a write nor a date range reads the whole history. */
 export class RecordCollection<Kind extends RecordKind> {
   private readonly kind: Kind;
-  private readonly recordsById: RecordsById<Kind>;
-  private readonly recordsByMonth: Map<string, RecordsById<Kind>>;
-  private readonly copiedMonths = new Set<string>();
+  private readonly idIndex: BucketIndex<RecordOf<Kind>>;
+  private readonly monthIndex: BucketIndex<RecordOf<Kind>>;
 
-  /** Starts as a copy of `source`, which must not change afterwards. A month is copied on its first write. */
+  /** Starts as a copy of `source`, which must not change afterwards. */
   constructor(kind: Kind, source?: RecordCollection<Kind>) {
     this.kind = kind;
-    this.recordsById = new Map(source?.recordsById);
-    this.recordsByMonth = new Map(source?.recordsByMonth);
+    this.idIndex = new BucketIndex(source?.idIndex);
+    this.monthIndex = new BucketIndex(source?.monthIndex);
   }
 
   get size(): number {
-    return this.recordsById.size;
+    return this.values().length;
   }
 
   get(id: string): RecordOf<Kind> | undefined {
-    return this.recordsById.get(id);
+    return this.idIndex.buckets.get(getIdSuffix(id))?.get(id);
   }
 
   has(id: string): boolean {
-    return this.recordsById.has(id);
+    return this.get(id) !== undefined;
   }
 
-  values(): Iterable<RecordOf<Kind>> {
-    return this.recordsById.values();
+  values(): RecordOf<Kind>[] {
+    return [...this.monthIndex.buckets.keys()].flatMap((month) => this.listMonth(month));
   }
 
   listMonth(month: string): RecordOf<Kind>[] {
-    return [...(this.recordsByMonth.get(month)?.values() ?? [])];
+    return [...(this.monthIndex.buckets.get(month)?.values() ?? [])];
   }
 
   /** Lists the records of every month from `startMonth` through `endMonth`. */
   listMonths(startMonth: string, endMonth: string): RecordOf<Kind>[] {
-    return [...this.recordsByMonth.keys()]
+    return [...this.monthIndex.buckets.keys()]
       .filter((month) => month >= startMonth && month <= endMonth)
       .flatMap((month) => this.listMonth(month));
   }
@@ -53,22 +74,17 @@ export class RecordCollection<Kind extends RecordKind> {
     const previousRecord = this.get(record.id);
     if (previousRecord && !monthRecords.has(record.id)) this.getWritableMonth(previousRecord).delete(record.id);
     monthRecords.set(record.id, record);
-    this.recordsById.set(record.id, record);
+    this.idIndex.getWritableBucket(getIdSuffix(record.id)).set(record.id, record);
   }
 
   delete(id: string): void {
     const record = this.get(id);
-    if (record) this.getWritableMonth(record).delete(id);
-    this.recordsById.delete(id);
+    if (!record) return;
+    this.getWritableMonth(record).delete(id);
+    this.idIndex.getWritableBucket(getIdSuffix(id)).delete(id);
   }
 
-  private getWritableMonth(record: RecordOf<Kind>): RecordsById<Kind> {
-    const month = getMonth(getRecordDate(this.kind, record));
-    const monthRecords = this.recordsByMonth.get(month);
-    if (monthRecords && this.copiedMonths.has(month)) return monthRecords;
-    const copy: RecordsById<Kind> = new Map(monthRecords);
-    this.recordsByMonth.set(month, copy);
-    this.copiedMonths.add(month);
-    return copy;
+  private getWritableMonth(record: RecordOf<Kind>): Map<string, RecordOf<Kind>> {
+    return this.monthIndex.getWritableBucket(getMonth(getRecordDate(this.kind, record)));
   }
 }
