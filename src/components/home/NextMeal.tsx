@@ -6,7 +6,7 @@ import {
   type LocalDate,
   type MealPlan,
 } from '@hoopfed/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useNextPlannedMeal } from '@/components/mealPlans/planHooks';
 import { PlannedMealRow } from '@/components/mealPlans/PlannedMealRow';
@@ -21,11 +21,11 @@ interface NextMealProps {
 }
 
 /** Shows the meal plan's next meal of `today` if it still fits `load` and the dietary needs, or else general advice. */
-export function NextMeal({ today, load }: NextMealProps): ReactElement {
+export const NextMeal = memo(function NextMeal({ today, load }: NextMealProps): ReactElement {
   const weekStart = getWeekStart(today);
   const plan = useRecordsBetween('mealPlans', weekStart, weekStart).at(0);
   return plan ? <NextPlannedMeal plan={plan} today={today} load={load} /> : <NextMealAdvice today={today} />;
-}
+});
 
 function NextPlannedMeal({ plan, today, load }: NextMealProps & { plan: MealPlan }): ReactElement {
   const meal = useNextPlannedMeal(plan);

@@ -6,8 +6,8 @@ import {
   type LocalDate,
   countDaysBetween,
 } from '@hoopfed/core';
-import { compact, meanBy } from 'es-toolkit';
-import { type ReactElement, useState } from 'react';
+import { compact, isEqual, meanBy } from 'es-toolkit';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Card, DAY_LOAD_MARKERS, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
@@ -82,27 +82,21 @@ function PagedChart({
       </Row>
       <View role="radiogroup" aria-label="Daily scores" style={styles.columns}>
         {days.map((day) => (
-          <DayColumn
-            key={day.date}
-            day={day}
-            isSelected={day.date === selectedDate}
-            onPress={() => onSelect(day.date)}
-          />
+          <DayColumn key={day.date} day={day} isSelected={day.date === selectedDate} onSelect={onSelect} />
         ))}
       </View>
     </Card>
   );
 }
 
-function DayColumn({
-  day,
-  isSelected,
-  onPress,
-}: {
+interface DayColumnProps {
   day: DaySummary;
   isSelected: boolean;
-  onPress(): void;
-}): ReactElement {
+  onSelect(date: LocalDate): void;
+}
+
+/** Compares props deeply, because a write to one day rebuilds the summaries of all seven. */
+const DayColumn = memo(function DayColumn({ day, isSelected, onSelect }: DayColumnProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { date, load, score } = day;
@@ -113,7 +107,7 @@ function DayColumn({
       role="radio"
       aria-checked={isSelected}
       aria-label={`${formatDate(date, 'EEEE, MMMM d')}, ${scoreText}, ${DAY_LOAD_LABELS[load]}`}
-      onPress={onPress}
+      onPress={() => onSelect(date)}
       style={[styles.column, isSelected && styles.selectedColumn]}
     >
       <Text variant="captionStrong" color={score ? 'ink' : 'muted'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -139,7 +133,7 @@ function DayColumn({
       {load !== 'rest' && <Icon name={marker.icon} color={marker.color} size={16} />}
     </Touchable>
   );
-}
+}, isEqual);
 
 const useStyles = createStyleHook((colors) => ({
   title: { flex: 1 },
