@@ -21,6 +21,8 @@ CREATE TABLE meals (
 );
 CREATE INDEX ON meals (profile_id, rev);
 CREATE INDEX ON meals (profile_id, local_date);
+-- Serves the periodic search for unfinished scans across all players.
+CREATE INDEX ON meals (taken_at) WHERE status = 'pending';
 
 CREATE TABLE meal_photos (
   profile_id uuid NOT NULL,

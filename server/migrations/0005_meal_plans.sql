@@ -10,6 +10,7 @@ CREATE TABLE meal_plans (
   likes text[] NOT NULL,
   dietary text[] NOT NULL,
   weight_kg numeric NOT NULL,
+  shopping_day integer NOT NULL,
   days jsonb NOT NULL,
   meals jsonb NOT NULL,
   prep jsonb NOT NULL,
@@ -36,6 +37,7 @@ CREATE TABLE shopping_items (
   is_pantry boolean NOT NULL,
   est_cost numeric,
   checked boolean NOT NULL,
+  owned_pack_count integer NOT NULL,
   PRIMARY KEY (profile_id, id),
   FOREIGN KEY (profile_id, plan_id) REFERENCES meal_plans ON DELETE CASCADE
 );
