@@ -59,11 +59,13 @@ export class SyncEngine {
 
   private async retryOnApiError(operation: () => Promise<void>): Promise<void> {
     if (this.isStopped) return;
+    const wasVerifiedEarlier = this.isCursorVerified;
     try {
       await operation();
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      this.isCursorVerified = false;
+      // A verification from this run also covers the retry. Otherwise a lossy connection could pull and never push.
+      if (wasVerifiedEarlier) this.isCursorVerified = false;
       this.store.state.setState({ syncError: error.message });
       this.scheduleRetry(error);
     }

@@ -80,6 +80,17 @@ test('Lost reply: a scan whose reply is lost is retried and scored once', async 
   expect(await player.pullAll()).toMatchObject({ meals: [{ id }], scanCharges: [{ id }], profile: { xp: 10 } });
 });
 
+test('a write is delivered while every second request is dropped', async () => {
+  let requestCount = 0;
+  phone.interceptRequest = (_request, deliverRequest) => {
+    requestCount += 1;
+    return requestCount % 2 === 1 ? Promise.reject(createNetworkError()) : deliverRequest();
+  };
+  await logWater(store, 500);
+  while (requestCount < 10) await store.sync();
+  expect(await sumServerMl()).toBe(500);
+});
+
 test('an uploaded photo is removed from the phone', async () => {
   await queueScan(store, 'file:///photo.jpg');
   await store.sync();
