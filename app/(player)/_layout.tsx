@@ -3,7 +3,7 @@ import { Stack } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { useEntitlementCheck } from '@/components/billing/useEntitlementCheck';
-import { usePrefetchFoodCatalog } from '@/components/meals/useFoodCatalog';
+import { usePrefetchFoodCatalog } from '@/components/foods/useFoodCatalog';
 import { OnboardingFlow } from '@/components/onboarding/OnboardingFlow';
 import { TierCelebration } from '@/components/rank/TierCelebration';
 import { useEventReminders } from '@/components/schedule/useEventReminders';

@@ -2,7 +2,7 @@ import { type Meal, meetsDietaryNeeds } from '@hoopfed/core';
 import { differenceBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
-import { useFoodCatalog } from '@/components/meals/useFoodCatalog';
+import { useFoodCatalog } from '@/components/foods/useFoodCatalog';
 import { OfflineBanner } from '@/components/sync/SyncBanners';
 import { useProfile } from '@/store/hooks';
 

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { delay, uniqBy } from 'es-toolkit';
 import { useDeferredValue, useMemo } from 'react';
 
-import { useFoodCatalog } from '@/components/meals/useFoodCatalog';
+import { useFoodCatalog } from '@/components/foods/useFoodCatalog';
 import { usePlayerStore } from '@/store/hooks';
 
 const CATALOG_RESULT_COUNT = 15;

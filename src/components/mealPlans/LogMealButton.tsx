@@ -2,7 +2,7 @@ import { getPlannedMealDate, type MealPlan, type PlannedMeal, XP_POINTS } from '
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useFoodCatalog } from '@/components/meals/useFoodCatalog';
+import { useFoodCatalog } from '@/components/foods/useFoodCatalog';
 import { formatScansLeft, useScansLeft } from '@/components/meals/useScansLeft';
 import { OfflineBanner } from '@/components/sync/SyncBanners';
 import { Button, requestConfirmation, showErrorToast, showToast, Text } from '@/components/ui';

@@ -9,7 +9,7 @@ import { useProfile } from '@/store/hooks';
 import { SPACING } from '@/theme';
 
 import { amountFormSchema, formatAmountInput, listAmountUnits, WEIGHT_PORTIONS } from './amountUnits';
-import { useFoodCatalog } from './useFoodCatalog';
+import { useFoodCatalog } from '../foods/useFoodCatalog';
 
 interface AmountFormProps {
   item: MealItem;

@@ -13,7 +13,7 @@ import { Chip, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { useProfile } from '@/store/hooks';
 import { createStyleHook, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
-import { useFoodCatalog } from './useFoodCatalog';
+import { useFoodCatalog } from '../foods/useFoodCatalog';
 
 const INLINE_ALTERNATIVE_COUNT = 2;
 const STEP_BUTTONS = [

@@ -8,7 +8,7 @@ import { Icon, RowCard, Sheet, Text } from '@/components/ui';
 import { formatInteger } from '@/format';
 
 import { AmountForm } from './AmountForm';
-import { useFoodCatalog } from './useFoodCatalog';
+import { useFoodCatalog } from '../foods/useFoodCatalog';
 
 interface ItemSheetProps {
   items: MealItem[];

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui';
 import { useProfile } from '@/store/hooks';
 
-import { useFoodCatalog } from './useFoodCatalog';
+import { useFoodCatalog } from '../foods/useFoodCatalog';
 
 /** A scan without a flagged item also gets a notice, so that the lack of a warning is never read as "safe". */
 export function NutAllergyBanner({ items, hasPhoto }: { items: MealItem[]; hasPhoto: boolean }): ReactElement | null {

@@ -7,7 +7,7 @@ import { Button, Card, Divider, Row, Text } from '@/components/ui';
 import { useProfile } from '@/store/hooks';
 
 import { MEAL_EXTRAS } from '../foods/suggestedFoods';
-import { useFoodCatalog } from './useFoodCatalog';
+import { useFoodCatalog } from '../foods/useFoodCatalog';
 
 /** Each factor has its reciprocal in the list. */
 const SCALE_OPTIONS = [

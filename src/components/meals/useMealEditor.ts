@@ -25,7 +25,7 @@ export interface MealEditor {
   suggestedSlot: MealSlot | null;
 }
 
-/** Returns a slot only if the meal's items have crossed the line between a snack and a main meal. */
+/** Returns a slot only if exactly one of the guessed slot and the stored slot is `snack`. */
 function findBetterSlot(meal: Meal | undefined): MealSlot | null {
   if (!meal || !isScoredMeal(meal)) return null;
   const slot = guessMealSlot({ ...meal, localTime: getLocalTime(meal.takenAt, meal.timeZone) });

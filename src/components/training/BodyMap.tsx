@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { Badge, Card, GroupLabel, IconButton, Row } from '@/components/ui';
 import { SPACING, useColors } from '@/theme';
 
-import { useStoredValue } from './useStoredValue';
+import { useStoredValue } from '@/hooks/useStoredValue';
 
 /** Lists every part of the figure, because a part without an explicit color is drawn in the library's dark gray. */
 const REGIONS_BY_SLUG: Record<Slug, BodyRegion | null> = {

@@ -8,7 +8,7 @@ import { DrillList } from './DrillList';
 import { GuidedDrill } from './GuidedDrill';
 import { ReadOnlyBanner } from './ReadOnlyBanner';
 import { SessionSummary } from './SessionSummary';
-import { useStoredValue } from './useStoredValue';
+import { useStoredValue } from '@/hooks/useStoredValue';
 import { useWeekAccess } from './useWeekAccess';
 
 const skippedIdsSchema = z.array(z.string()).catch([]);

@@ -1,7 +1,7 @@
 import { type Drill, type DrillTimer, drillTimerSchema } from '@hoopfed/core';
 import { z } from 'zod';
 
-import { useStoredValue } from './useStoredValue';
+import { useStoredValue } from '@/hooks/useStoredValue';
 
 const storedTimerSchema = z.object({ drillKey: z.string(), timer: drillTimerSchema }).nullable().catch(null);
 
