@@ -2,8 +2,8 @@ import { join } from 'node:path';
 
 import { DomainError, UNREADABLE_PLATE_MESSAGE } from '@hoopfed/core';
 import sharp from 'sharp';
-import { require as requireWithTsx } from 'tsx/cjs/api';
 
+import { createBuiltInReader } from '../../server/src/reader/builtInReader';
 import { createPlayer, getPlatePhoto } from '../support/player';
 import { clickButton, getButton } from './support/controls';
 import { expect } from './support/fixtures';
@@ -227,8 +227,6 @@ if (PLATES_DIR) {
   test.describe('with the built-in reader', () => {
     let reader;
     test.beforeAll(({ backend }) => {
-      // Playwright's loader refuses the reader's JSON import.
-      const { createBuiltInReader } = requireWithTsx('../../server/src/reader/builtInReader.ts', import.meta.url);
       reader = createBuiltInReader({ foods: backend.dependencies.foods, workerCount: 1 });
     });
     test.beforeEach(({ backend }) => {

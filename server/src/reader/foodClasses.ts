@@ -1,6 +1,6 @@
 import { difference, sumBy } from 'es-toolkit';
 
-import CLASS_NAMES from '../../data/reader/classNames.json';
+import CLASS_NAMES from '../../data/reader/classNames.json' with { type: 'json' };
 
 /** Herbs and lemon wedges, which are detected so that they can be left out. Every other class name is a food id. */
 export const GARNISH_CLASS = 'garnish';

@@ -50,8 +50,11 @@ function resizeToJpeg(bytes: Uint8Array, maxEdgePx: number): Promise<Buffer> {
  */
 export async function normalizePhoto(bytes: Uint8Array): Promise<NormalizedPhoto> {
   await validateHeader(bytes);
-  const photo = await resizeToJpeg(bytes, LIMITS.photoEdgePx).catch(() => {
+  const [photo, thumbnail] = await Promise.all([
+    resizeToJpeg(bytes, LIMITS.photoEdgePx),
+    resizeToJpeg(bytes, THUMBNAIL_EDGE_PX),
+  ]).catch(() => {
     throw new DomainError('invalid_photo', 'That photo is cut off or damaged. Take it again or pick another one.');
   });
-  return { photo, thumbnail: await resizeToJpeg(photo, THUMBNAIL_EDGE_PX) };
+  return { photo, thumbnail };
 }
