@@ -15,7 +15,6 @@ import { createStyleHook, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
 import { useFoodCatalog } from '../foods/useFoodCatalog';
 
-const INLINE_ALTERNATIVE_COUNT = 2;
 const STEP_BUTTONS = [
   { direction: -1, icon: 'minus', labelPrefix: 'Less' },
   { direction: 1, icon: 'plus', labelPrefix: 'More' },
@@ -68,31 +67,28 @@ function ConfirmationPrompt({ item, index, onEdit, onOpen }: ItemRowProps): Reac
   const inlineName = formatInlineFoodName(item.name);
   const alternatives = useFoodCatalog()?.listFoods(item.alternativeFoodIds) ?? [];
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.prompt}
-      contentContainerStyle={styles.answers}
-    >
-      <Text variant="captionStrong" color="fair">
-        Right food?
+    <View style={styles.prompt}>
+      <Text variant="captionStrong" color="fair" style={styles.question}>
+        Is this {inlineName}?
       </Text>
-      <Chip
-        title="Yes"
-        label={`Yes, it’s ${inlineName}`}
-        icon="check"
-        onPress={() => onEdit({ type: 'confirm', index })}
-      />
-      {alternatives.slice(0, INLINE_ALTERNATIVE_COUNT).map((food) => (
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.answers}>
         <Chip
-          key={food.id}
-          title={food.name}
-          label={`No, it’s ${formatInlineFoodName(food.name)}`}
-          onPress={() => onEdit({ type: 'replace', index, item: replaceItemFood(item, food) })}
+          title="Yes"
+          label={`Yes, it’s ${inlineName}`}
+          icon="check"
+          onPress={() => onEdit({ type: 'confirm', index })}
         />
-      ))}
-      <Chip title="Other" label={`Other than ${inlineName}`} onPress={onOpen} />
-    </ScrollView>
+        {alternatives.map((food) => (
+          <Chip
+            key={food.id}
+            title={food.name}
+            label={`No, it’s ${formatInlineFoodName(food.name)}`}
+            onPress={() => onEdit({ type: 'replace', index, item: replaceItemFood(item, food) })}
+          />
+        ))}
+        <Chip title="Other" label={`Other than ${inlineName}`} onPress={onOpen} />
+      </ScrollView>
+    </View>
   );
 }
 
@@ -102,8 +98,11 @@ const useStyles = createStyleHook((colors) => ({
   name: { flexShrink: 1 },
   prompt: {
     marginBottom: 4,
+    paddingVertical: SPACING.gap,
+    gap: 4,
     borderRadius: RADIUS.card,
     backgroundColor: colors.fairTint,
   },
-  answers: { alignItems: 'center', gap: 6, paddingHorizontal: 10, paddingVertical: 4 },
+  question: { paddingHorizontal: 10 },
+  answers: { alignItems: 'center', gap: 6, paddingHorizontal: 10 },
 }));
