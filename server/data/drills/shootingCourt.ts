@@ -422,9 +422,9 @@ export const COURT_SHOOTING_DRILLS: DrillDefinition[] = [
     summary: 'Cuts back across a ball screen to the space in front of a dropping big.',
     setup: 'Put a cone just inside the arc as the screen and start on the wing.',
     steps: [
-      'Come off the cone low and tight.',
-      'Cross back in front of it in two dribbles.',
-      'Plant your inside foot and rise. Change sides each set.',
+      'Dribble over the top of the screen with your hip brushing the cone.',
+      'Once you are past it, switch hands and veer back across to the elbow.',
+      'Stop on a one-two step and shoot. Change sides each set.',
     ],
     cues: ['Keep your defender on your back', 'Slow down to shoot'],
     mistake: 'Snaking too deep, into the big.',
