@@ -61,7 +61,7 @@ export function useRecord<Kind extends RecordKind>(kind: Kind, id: string | unde
 /** The result is unordered. */
 export function useRecords<Kind extends RecordKind>(kind: Kind): RecordOf<Kind>[] {
   const collection = usePlayerState((state) => state.view.records[kind]);
-  return useMemo(() => [...collection.values()], [collection]);
+  return useMemo(() => collection.values(), [collection]);
 }
 
 /** Both bounds are inclusive. The result is unordered. */

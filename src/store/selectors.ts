@@ -29,7 +29,7 @@ export function selectPlayerHistory(profile: Profile, records: RecordSet, date: 
   const previousDate = addLocalDays(date, -1);
   return {
     profile,
-    athleteSnapshots: [...records.athleteSnapshots.values()],
+    athleteSnapshots: records.athleteSnapshots.values(),
     scheduleEvents: selectRecordsBetween('scheduleEvents', records.scheduleEvents, previousDate, addLocalDays(date, 1)),
     drills: selectRecordsBetween('drills', records.drills, date, date),
     meals: selectRecordsBetween('meals', records.meals, previousDate, date),

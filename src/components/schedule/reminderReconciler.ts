@@ -14,7 +14,7 @@ function selectExpectedReminders(store: PlayerStore): EventReminder[] {
   const { profile, records } = store.state.getState().view;
   if (!profile?.remindersEnabled) return [];
   const { clock } = store.services;
-  return listExpectedReminders([...records.scheduleEvents.values()], clock.getNow(), clock.getTimeZone());
+  return listExpectedReminders(records.scheduleEvents.values(), clock.getNow(), clock.getTimeZone());
 }
 
 /**

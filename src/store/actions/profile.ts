@@ -18,7 +18,7 @@ export type OnboardingAnswers = Omit<ProfileInput, 'timeZone' | 'remindersEnable
 /** Returns today's athlete snapshot and the re-scored meals that follow from it. */
 function buildScoringChanges(store: PlayerStore, profile: Profile, now: Date): RecordChange[] {
   const records = store.getRecords();
-  const snapshots = [...records.athleteSnapshots.values()];
+  const snapshots = records.athleteSnapshots.values();
   const today = getLocalDate(now, profile.timeZone);
   const snapshot = buildAthleteSnapshot(profile, snapshots, store.services.createId(), today);
   return [
